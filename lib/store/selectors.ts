@@ -1,0 +1,26 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { sortAccounts } from '@/lib/domain/account';
+import { calculateIncomePercentage } from '@/lib/domain/calculateIncomePercentage';
+import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
+import { fitSavingsRate } from '@/lib/domain/fitSavingsRate';
+import type { CalendarDay } from '@/lib/domain/month';
+import type { Ledger, Month, Settings } from '@/lib/domain/schema';
+
+import type { RootState } from './slices';
+
+export const selectSettings = (state: RootState): Settings => state.settings;
+export const selectLedger = (state: RootState): Ledger => state.ledger;
+export const selectIsOnboarded = (state: RootState): boolean => state.settings.createdAt !== null;
+export const selectToday = (state: RootState): CalendarDay => state.runtime.today;
+export const selectCurrentMonth = (state: RootState): Month => state.runtime.today.month;
+export const selectHasWriteFailed = (state: RootState): boolean => state.runtime.hasWriteFailed;
+
+/** All accounts, including archived ones, in the user's order. */
+export const selectAccounts = createSelector([(state: RootState) => state.ledger.accounts], sortAccounts);
+export const selectMonthStats = createSelector([selectLedger], calculateMonthStats);
+export const selectSavingsRate = createSelector([selectMonthStats], fitSavingsRate);
+export const selectIncomePercentage = createSelector(
+  [selectMonthStats, selectSavingsRate],
+  calculateIncomePercentage,
+);
