@@ -1,0 +1,1 @@
+export { AccountsStep as default } from '@/components/onboarding/AccountsStep';

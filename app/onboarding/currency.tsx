@@ -1,0 +1,1 @@
+export { CurrencyStep as default } from '@/components/onboarding/CurrencyStep';

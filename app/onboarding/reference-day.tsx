@@ -1,0 +1,1 @@
+export { ReferenceDayStep as default } from '@/components/onboarding/ReferenceDayStep';

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { SummaryText } from '@/components/ui/SummaryText';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectCurrentMonth, selectMonthStats } from '@/lib/store/selectors';
+
+import { describeNetWorth } from './describeNetWorth';
+import { FirstMonthCard } from './FirstMonthCard';
+import { HomeActions } from './HomeActions';
+import { NetWorthCard } from './NetWorthCard';
+import { NextSteps } from './NextSteps';
+import { RecordButton } from './RecordButton';
+
+export function HomeScreen(): ReactElement {
+  const latestStat = useAppSelector(selectMonthStats).at(-1);
+  const currentMonth = useAppSelector(selectCurrentMonth);
+  return (
+    <TabScreen title="Home" actions={<HomeActions hasAmounts={latestStat !== undefined} />}>
+      {latestStat ? (
+        <>
+          <SummaryText phrase={describeNetWorth(latestStat, currentMonth)} />
+          <NetWorthCard latestStat={latestStat} />
+          <RecordButton latestMonth={latestStat.month} />
+        </>
+      ) : (
+        <>
+          <SummaryText phrase="You have not recorded a month yet." />
+          <FirstMonthCard />
+        </>
+      )}
+      <NextSteps />
+    </TabScreen>
+  );
+}
