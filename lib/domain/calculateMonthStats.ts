@@ -1,4 +1,4 @@
-import { hasMarketValue, isAccountActive, toSignedAmount } from './account';
+import { hasMarketValue, isAccountActive, isLiability } from './account';
 import { countMonthsBetween } from './month';
 import type { Account, Cents, Goal, Ledger, Month, MonthEntry } from './schema';
 
@@ -29,13 +29,21 @@ export type MonthStat = BalanceSummary & {
   savedPctOfIncome: number | null;
 };
 
+/** One account during the pass over the entries. Its kind's rules are looked up once, not for each balance. */
+type AccountCursor = { account: Account; sign: number; isPriced: boolean; lastAmount: Cents | null };
+
 /** Returns one statistic for each entry of `ledger`, oldest first. */
 export function calculateMonthStats({ accounts, entries, goals }: Ledger): MonthStat[] {
   const spentGoals = goals.filter((goal) => goal.state === 'redeemed' && !goal.isRedeemedAsTransfer);
-  const lastAmounts = new Map<string, Cents>();
+  const cursors = accounts.map((account): AccountCursor => ({
+    account,
+    sign: isLiability(account.kind) ? -1 : 1,
+    isPriced: hasMarketValue(account.kind),
+    lastAmount: null,
+  }));
   const monthStats: MonthStat[] = [];
   for (const entry of entries) {
-    const summary = summarizeBalances(entry, accounts, lastAmounts);
+    const summary = summarizeBalances(entry, cursors);
     const previousStat = monthStats.at(-1);
     monthStats.push(
       previousStat
@@ -46,12 +54,8 @@ export function calculateMonthStats({ accounts, entries, goals }: Ledger): Month
   return monthStats;
 }
 
-/** Sums the balances of `entry` and records them in `lastAmounts`, which is keyed by account id. */
-function summarizeBalances(
-  { month, balances }: MonthEntry,
-  accounts: Account[],
-  lastAmounts: Map<string, Cents>,
-): BalanceSummary {
+/** Sums the balances of `entry` and advances each cursor's `lastAmount` to them. */
+function summarizeBalances({ month, balances }: MonthEntry, cursors: AccountCursor[]): BalanceSummary {
   const summary: BalanceSummary = {
     netWorth: 0,
     marketEffect: 0,
@@ -60,29 +64,27 @@ function summarizeBalances(
     emptyPaidInAccountIds: [],
     isTotalOnly: false,
   };
-  for (const account of accounts) {
-    const { id, kind } = account;
-    const balance = balances[id];
-    const lastAmount = lastAmounts.get(id);
+  for (const cursor of cursors) {
+    const { account, sign, isPriced, lastAmount } = cursor;
+    const balance = balances[account.id];
     const amount = balance?.amount ?? lastAmount;
-    if (amount === undefined || !isAccountActive(account, month)) continue;
+    if (amount === null || !isAccountActive(account, month)) continue;
 
-    const signedAmount = toSignedAmount(kind, amount);
-    summary.netWorth += signedAmount;
-    if (kind === 'total') summary.isTotalOnly = true;
+    summary.netWorth += sign * amount;
+    if (account.kind === 'total') summary.isTotalOnly = true;
     if (!balance) {
-      summary.carriedAccountIds.push(id);
+      summary.carriedAccountIds.push(account.id);
       continue;
     }
 
     const paidIn = balance.paidIn ?? 0;
-    if (lastAmount === undefined) {
-      if (account.isPreexisting) summary.openingBalance += signedAmount - paidIn;
-    } else if (hasMarketValue(kind)) {
+    if (lastAmount === null) {
+      if (account.isPreexisting) summary.openingBalance += sign * amount - paidIn;
+    } else if (isPriced) {
       summary.marketEffect += amount - lastAmount - paidIn;
-      if (balance.paidIn === null) summary.emptyPaidInAccountIds.push(id);
+      if (balance.paidIn === null) summary.emptyPaidInAccountIds.push(account.id);
     }
-    lastAmounts.set(id, amount);
+    cursor.lastAmount = amount;
   }
   return summary;
 }

@@ -56,8 +56,8 @@ const monthEntrySchema = z.object({
   netIncome: centsSchema.nullable(),
   note: z.string().max(MAX_NOTE_LENGTH),
   enteredAt: timestampSchema,
-  /** Keyed by account id. */
-  balances: z.record(z.string(), balanceSchema),
+  /** Keyed by account id. The schema is compiled because each launch validates every balance. */
+  balances: z.compile(z.record(z.string(), balanceSchema)),
 });
 
 const goalSchema = z.object({
