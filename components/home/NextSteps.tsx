@@ -15,6 +15,7 @@ export function NextSteps(): ReactElement | null {
   if (useAppSelector(selectSavingsRate)) return null;
 
   const [firstEntry] = entries;
+  const hasChange = entries.length > 1;
   const hasTotal = findActiveTotal(accounts) !== undefined;
   return (
     <>
@@ -37,10 +38,18 @@ export function NextSteps(): ReactElement | null {
           onPress={() => router.navigate('/import')}
         />
       </RowGroup>
-      {firstEntry && (hasTotal || goals.length === 0) && (
+      {firstEntry && (hasChange || hasTotal || goals.length === 0) && (
         <>
           <SectionHeading title="When you like" />
           <RowGroup>
+            {hasChange && (
+              <GroupedRow
+                icon="calculator-outline"
+                title="See the calculation so far"
+                subtitle="What you saved in each month"
+                onPress={() => router.navigate('/rate')}
+              />
+            )}
             {hasTotal && (
               <GroupedRow
                 icon="wallet-outline"
