@@ -1,17 +1,27 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import type { Ledger } from '@/lib/domain/schema';
+
+import { storeLedger } from './storeLedger';
 import { test } from './test';
 
 const SETTLE_DURATION_MS = 400;
 
 /**
- * Declares a screen state: `url`, then the steps in `reachState`. The `accessibility` project checks it with axe.
+ * Declares a screen state: `url` on a scenario or on `ledger`, then the steps in `reachState`. The
+ * `accessibility` project checks it with axe.
  * The other projects write its screenshot to `screenshots/<project>/<name>.png`.
  */
-export function defineState(name: string, url: string, reachState?: (page: Page) => Promise<unknown>) {
+export function defineState(
+  name: string,
+  url: string,
+  reachState?: (page: Page) => Promise<unknown>,
+  ledger?: Ledger,
+) {
   test(name, async ({ page }, { project }) => {
     await emulateSafeArea(page);
+    if (ledger) await storeLedger(page, ledger);
     await page.goto(url);
     await expect(page.getByRole('heading').first()).toBeVisible();
     await reachState?.(page);
