@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import type { ColorName } from '@/constants/colors';
 import { DURATION_MS } from '@/constants/motion';
 import { useColors } from '@/hooks/useColors';
 
@@ -12,11 +13,17 @@ type ProgressRingProps = {
   /** From 0 to 1. */
   fraction: number;
   size: number;
+  color?: ColorName;
   children: ReactNode;
 };
 
 /** A decorative ring that draws in once. The text beside it states the progress. */
-export function ProgressRing({ fraction, size, children }: ProgressRingProps): ReactElement {
+export function ProgressRing({
+  fraction,
+  size,
+  color = 'accent',
+  children,
+}: ProgressRingProps): ReactElement {
   const colors = useColors();
   const strokeWidth = size / 11;
   const center = size / 2;
@@ -39,7 +46,7 @@ export function ProgressRing({ fraction, size, children }: ProgressRingProps): R
         {fraction > 0 && (
           <AnimatedCircle
             {...circleProps}
-            stroke={colors.accent}
+            stroke={colors[color]}
             strokeLinecap="round"
             strokeDasharray={circumference}
             animatedProps={animatedProps}

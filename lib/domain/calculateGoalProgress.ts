@@ -1,23 +1,25 @@
 import type { MonthStat } from './calculateMonthStats';
 import type { SavingsRate } from './fitSavingsRate';
-import { addMonths, countMonthsBetween, getLaterMonth } from './month';
+import { addMonths, countMonthsBetween, getLaterMonth, MONTHS_PER_YEAR } from './month';
 import type { Cents, Goal, Month } from './schema';
 
-const MAX_ESTIMATE_MONTH_COUNT = 1200;
+export const MAX_ESTIMATE_YEAR_COUNT = 100;
 
 export type GoalProgress = { savedAmount: Cents; estimatedMonth: Month | null };
 
+/** Returns the saving since `goal.startMonth`, and the month in which `savingsRate.rate` meets the target. */
 export function calculateGoalProgress(
   goal: Goal,
   monthStats: MonthStat[],
-  savingsRate: SavingsRate | null,
+  savingsRate: Pick<SavingsRate, 'rate'> | null,
 ): GoalProgress {
   const latestStat = monthStats.at(-1);
   if (!latestStat) return { savedAmount: 0, estimatedMonth: null };
 
   const savedAmount = latestStat.cumulativeSaving - calculateGoalBaseline(goal.startMonth, monthStats);
   const remainingAmount = goal.target - savedAmount;
-  if (!savingsRate || remainingAmount <= 0) return { savedAmount, estimatedMonth: null };
+  const isTargetMet = goal.state !== 'active' || remainingAmount <= 0;
+  if (!savingsRate || isTargetMet) return { savedAmount, estimatedMonth: null };
 
   const originMonth = getLaterMonth(latestStat.month, addMonths(goal.startMonth, -1));
   return { savedAmount, estimatedMonth: estimateMonth(originMonth, remainingAmount, savingsRate.rate) };
@@ -40,5 +42,5 @@ function estimateMonth(originMonth: Month, remainingAmount: Cents, rate: number)
   const roundedRate = Math.round(rate);
   if (roundedRate <= 0) return null;
   const monthCount = Math.ceil(remainingAmount / roundedRate);
-  return monthCount > MAX_ESTIMATE_MONTH_COUNT ? null : addMonths(originMonth, monthCount);
+  return monthCount > MAX_ESTIMATE_YEAR_COUNT * MONTHS_PER_YEAR ? null : addMonths(originMonth, monthCount);
 }

@@ -11,14 +11,15 @@ export function findReachedMonth(goal: Goal, monthStats: MonthStat[]): Month | n
   return reachedStat?.month ?? null;
 }
 
+export function markGoalIfReached(goal: Goal, monthStats: MonthStat[]): Goal {
+  const reachedMonth = goal.state === 'active' ? findReachedMonth(goal, monthStats) : null;
+  return reachedMonth ? { ...goal, state: 'reached', reachedMonth } : goal;
+}
+
 /** Marks each active goal that meets its target as reached. It never reverts a goal. */
 export function markReachedGoals(ledger: Ledger): Ledger {
   if (!ledger.goals.some((goal) => goal.state === 'active')) return ledger;
 
   const monthStats = calculateMonthStats(ledger);
-  const goals = ledger.goals.map((goal): Goal => {
-    const reachedMonth = goal.state === 'active' ? findReachedMonth(goal, monthStats) : null;
-    return reachedMonth ? { ...goal, state: 'reached', reachedMonth } : goal;
-  });
-  return { ...ledger, goals };
+  return { ...ledger, goals: ledger.goals.map((goal) => markGoalIfReached(goal, monthStats)) };
 }

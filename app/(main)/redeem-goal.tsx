@@ -1,0 +1,1 @@
+export { RedeemGoalScreen as default } from '@/components/goals/RedeemGoalScreen';

@@ -1,0 +1,1 @@
+export { RedeemedGoalsScreen as default } from '@/components/goals/RedeemedGoalsScreen';

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
+
+import { GoalForm } from './GoalForm';
+import { useRouteGoal } from './goalRoutes';
+
+export function GoalFormScreen(): ReactElement {
+  const { id, summary } = useRouteGoal();
+  if (id !== undefined && !summary) return <MissingRecordScreen recordType="Goal" />;
+  return <GoalForm key={id} goal={summary?.goal} />;
+}
