@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useAppSelector } from '@/hooks/useStore';
+import { getEntryContext, type EntryContext } from '@/lib/domain/getEntryContext';
+import { addMonths } from '@/lib/domain/month';
+import type { Ledger, Month } from '@/lib/domain/schema';
+import { selectLedger } from '@/lib/store/selectors';
+
+import { createEntrySchema, createEntryValues, type EntryValues, type ParsedEntry } from './entrySchema';
+import { useSaveEntry } from './useSaveEntry';
+
+type EntryFormState = {
+  form: UseFormReturn<EntryValues, unknown, ParsedEntry>;
+  /** A snapshot from when the month was opened, so that saving does not change the closing form. */
+  context: EntryContext;
+  /** The number of months saved without leaving the form. */
+  savedMonthCount: number;
+  changeMonth(month: Month): Promise<void>;
+  saveAndClose(): Promise<void>;
+  saveAndOpenPreviousMonth(): Promise<void>;
+};
+
+export function useEntryForm(initialMonth: Month, saleAccountId?: string): EntryFormState {
+  const ledger = useAppSelector(selectLedger);
+  const formatter = useFormatter();
+  const { clock, crypto, haptics } = useAdapters();
+  const saveEntry = useSaveEntry();
+  const [context, setContext] = useState(() => getEntryContext(ledger, initialMonth, saleAccountId));
+  const [savedMonthCount, setSavedMonthCount] = useState(0);
+  const resolver = useMemo(
+    () => zodResolver(createEntrySchema(context, formatter.decimalSeparator)),
+    [context, formatter],
+  );
+  const form = useForm({ resolver, mode: 'onTouched', defaultValues: createEntryValues(context, formatter) });
+  const { confirmDiscard, leaveForm } = useDiscardGuard(form.formState.isDirty);
+
+  function openMonth(currentLedger: Ledger, month: Month): void {
+    const nextContext = getEntryContext(currentLedger, month, saleAccountId);
+    setContext(nextContext);
+    form.reset(createEntryValues(nextContext, formatter));
+  }
+
+  async function changeMonth(month: Month): Promise<void> {
+    if (await confirmDiscard()) openMonth(ledger, month);
+  }
+
+  function submitForm(onSaved: (updatedLedger: Ledger) => void): Promise<void> {
+    async function saveValues({ paidInUpdates, ...fields }: ParsedEntry): Promise<void> {
+      if (Object.keys(fields.balances).length === 0) {
+        haptics.playHaptic('error');
+        form.setError('root', { message: 'Enter at least one balance.' });
+        form.setFocus('accounts.0.balance');
+        return;
+      }
+      const id = context.storedEntry?.id ?? crypto.createId();
+      const entry = { id, month: context.month, enteredAt: clock.getNow().toISOString(), ...fields };
+      const updatedLedger = await saveEntry({ entry, paidInUpdates, saleAccountId });
+      if (updatedLedger) onSaved(updatedLedger);
+    }
+    return form.handleSubmit(saveValues, () => haptics.playHaptic('error'))();
+  }
+
+  return {
+    form,
+    context,
+    savedMonthCount,
+    changeMonth,
+    saveAndClose: () => submitForm(() => leaveForm()),
+    saveAndOpenPreviousMonth: () =>
+      submitForm((updatedLedger) => {
+        openMonth(updatedLedger, addMonths(context.month, -1));
+        setSavedMonthCount(savedMonthCount + 1);
+      }),
+  };
+}
