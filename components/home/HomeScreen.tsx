@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NextGoalSection } from '@/components/goals/NextGoalSection';
 import { SummaryText } from '@/components/ui/SummaryText';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useAppSelector } from '@/hooks/useStore';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
           <FirstMonthCard />
         </>
       )}
+      <NextGoalSection />
       <NextSteps />
     </TabScreen>
   );

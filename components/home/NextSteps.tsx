@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { SetGoalRow } from '@/components/goals/SetGoalRow';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -58,14 +59,7 @@ export function NextSteps(): ReactElement | null {
                 onPress={() => router.navigate('/convert')}
               />
             )}
-            {goals.length === 0 && (
-              <GroupedRow
-                icon="flag-outline"
-                title="Set a goal"
-                subtitle="See when you would reach it"
-                onPress={() => router.navigate('/goal-form')}
-              />
-            )}
+            {goals.length === 0 && <SetGoalRow />}
           </RowGroup>
         </>
       )}
