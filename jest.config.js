@@ -3,7 +3,12 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const ES_MODULE_PACKAGES = 'immer|react-redux|@reduxjs|fast-check|pure-rand|d3-|internmap|@hookform';
 
 const sharedConfig = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The entry point that Metro resolves. In the CommonJS build, Babel finds no worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
