@@ -88,3 +88,8 @@ test('both platforms register the URL scheme, without which a release build thro
   assert.match(readOutput(MAIN_MANIFEST), /android:scheme="tallymoon"/);
   assert.match(readOutput(INFO_PLIST), /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>tallymoon</);
 });
+
+test('both platforms keep a left-to-right layout, in which the recovery code reads in order', () => {
+  assert.match(readOutput('android/app/src/main/res/values/strings.xml'), /_supportsRTL"[^>]*>false</);
+  assert.match(readOutput(INFO_PLIST), /_supportsRTL<\/key>\s*<false\/>/);
+});

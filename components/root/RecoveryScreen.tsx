@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { RestoreFlow } from '@/components/backup/RestoreFlow';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useDialogs } from '@/components/ui/useDialogs';
+import { useShareFile } from '@/hooks/useShareFile';
 import { useToast } from '@/hooks/useToast';
-import { INITIAL_STATE } from '@/lib/domain/storedState';
+import { INITIAL_STATE, type StoredState } from '@/lib/domain/storedState';
 import type { LoadFailure } from '@/lib/store/stateStorage';
 
 import { MessageScreen } from './MessageScreen';
@@ -23,9 +26,19 @@ export function RecoveryScreen({
 }: RecoveryActions & { failure: LoadFailure }): ReactElement {
   const { confirmAction } = useDialogs();
   const showToast = useToast();
+  const shareFile = useShareFile();
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
+  const [isRestoring, setIsRestoring] = useState(false);
 
   async function retryStartup(): Promise<void> {
-    if (!(await retryLoad())) showToast('Your data still cannot be opened.', 'error');
+    setHasRetryFailed(false);
+    setHasRetryFailed(!(await retryLoad()));
+  }
+
+  async function replaceData(state: StoredState): Promise<void> {
+    if (!(await overwriteState(state))) {
+      showToast('Your phone’s storage is not responding. Close the app and try again.', 'error');
+    }
   }
 
   async function eraseData(): Promise<void> {
@@ -36,9 +49,23 @@ export function RecoveryScreen({
       confirmLabel: 'Erase all data',
       isDestructive: true,
     });
-    if (isConfirmed && !(await overwriteState(INITIAL_STATE))) {
-      showToast('Your phone’s storage is not responding. Close the app and try again.', 'error');
-    }
+    if (isConfirmed) await replaceData(INITIAL_STATE);
+  }
+
+  async function shareStoredText(text: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: 'share-outline',
+      title: 'Share the saved data?',
+      message: 'The file is not encrypted. Anyone who gets it can read your account names and balances.',
+      confirmLabel: 'Share the file',
+    });
+    if (isConfirmed) await shareFile({ name: 'tallymoon-saved-data.txt', mimeType: 'text/plain', text });
+  }
+
+  if (isRestoring) {
+    return (
+      <RestoreFlow deviceData="unreadable" onRestore={replaceData} onClose={() => setIsRestoring(false)} />
+    );
   }
 
   return (
@@ -47,7 +74,20 @@ export function RecoveryScreen({
       title="Your data could not be opened"
       message={FAILURE_MESSAGES[failure.cause]}
     >
-      <ActionButton label="Try again" onPress={retryStartup} />
+      {hasRetryFailed && <InlineMessage phrase="Your data still cannot be opened." />}
+      {failure.cause === 'readFailed' && <ActionButton label="Try again" onPress={retryStartup} />}
+      <ActionButton
+        label="Restore a backup"
+        variant={failure.cause === 'invalid' ? 'primary' : 'secondary'}
+        onPress={() => setIsRestoring(true)}
+      />
+      {failure.cause !== 'readFailed' && (
+        <ActionButton
+          label="Share the saved data"
+          variant="secondary"
+          onPress={() => shareStoredText(failure.storedText)}
+        />
+      )}
       <ActionButton label="Erase and start over" variant="destructive" onPress={eraseData} />
     </MessageScreen>
   );
