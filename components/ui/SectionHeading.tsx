@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
 
-export function SectionHeading({ title, action }: { title: string; action?: ReactNode }): ReactElement {
+type SectionHeadingProps = { title: string; action?: ReactNode; ref?: Ref<Text> };
+
+export function SectionHeading({ title, action, ref }: SectionHeadingProps): ReactElement {
   return (
     <View style={[styles.row, action ? styles.withAction : styles.withoutAction]}>
-      <AppText role="heading" variant="section" color="textMuted" style={styles.title}>
+      <AppText ref={ref} role="heading" variant="section" color="textMuted" style={styles.title}>
         {title}
       </AppText>
       {action}
