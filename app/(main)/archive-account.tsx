@@ -1,0 +1,1 @@
+export { ArchiveAccountScreen as default } from '@/components/accounts/ArchiveAccountScreen';

@@ -1,0 +1,40 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useAppSelector } from '@/hooks/useStore';
+import { findActiveTotal, getNextSortOrder } from '@/lib/domain/account';
+import { getDefaultIncludeMonth } from '@/lib/domain/accountBounds';
+import type { Account } from '@/lib/domain/schema';
+import { selectSuggestedMonth } from '@/lib/store/accountSelectors';
+import { selectLedger } from '@/lib/store/selectors';
+
+import { AccountForm } from './AccountForm';
+import { useRouteAccount } from './useRouteAccount';
+
+export function AccountFormScreen(): ReactElement {
+  const { id } = useLocalSearchParams();
+  const account = useRouteAccount();
+  const { accounts } = useAppSelector(selectLedger);
+  if (account) return <AccountForm key={account.id} account={account} isNew={false} />;
+  if (id !== undefined) return <MissingRecordScreen recordType="Account" />;
+  return findActiveTotal(accounts) ? <Redirect href="/convert" /> : <NewAccountForm />;
+}
+
+function NewAccountForm(): ReactElement {
+  const { clock, crypto } = useAdapters();
+  const ledger = useAppSelector(selectLedger);
+  const suggestedMonth = useAppSelector(selectSuggestedMonth);
+  const [account] = useState<Account>(() => ({
+    id: crypto.createId(),
+    name: '',
+    kind: 'checking',
+    sortOrder: getNextSortOrder(ledger.accounts),
+    createdAt: clock.getNow().toISOString(),
+    includeFromMonth: getDefaultIncludeMonth(ledger, suggestedMonth),
+    archivedFromMonth: null,
+    isPreexisting: true,
+  }));
+  return <AccountForm account={account} isNew />;
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { FieldLabel } from '@/components/ui/TextField';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectAccounts } from '@/lib/store/selectors';
+
+const LABEL = 'Did you already have it?';
+
+type OriginFieldProps = {
+  isPreexisting: boolean | null;
+  error?: string;
+  onChange: (isPreexisting: boolean) => void;
+};
+
+export function OriginField({ isPreexisting, error, onChange }: OriginFieldProps): ReactElement {
+  const hasTotal = useAppSelector(selectAccounts).some(({ kind }) => kind === 'total');
+  return (
+    <View style={styles.field}>
+      <FieldLabel text={LABEL} />
+      {error !== undefined && <InlineMessage phrase={error} />}
+      <View role="radiogroup" aria-label={LABEL}>
+        <RowGroup>
+          <ChoiceRow
+            title="I already had it"
+            subtitle={`It was ${hasTotal ? 'outside your total' : 'not tracked here'}, so its first balance is not saving`}
+            isChecked={isPreexisting === true}
+            onPress={() => onChange(true)}
+          />
+          <ChoiceRow
+            title={hasTotal ? 'It is new, or was in my total' : 'It is new'}
+            subtitle="Opened with money you track here, or a new loan"
+            isChecked={isPreexisting === false}
+            onPress={() => onChange(false)}
+          />
+        </RowGroup>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

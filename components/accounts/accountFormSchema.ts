@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { analyzeKindChange } from '@/lib/domain/changeAccountKind';
+import { accountKindSchema, monthSchema, type Account, type Ledger } from '@/lib/domain/schema';
+import { createAccountNameSchema } from '@/lib/format/fieldSchemas';
+import { formatList } from '@/lib/format/formatList';
+import { formatMonth } from '@/lib/format/formatMonth';
+
+export type AccountFields = Pick<Account, 'name' | 'kind' | 'includeFromMonth' | 'isPreexisting'>;
+
+/** `isPreexisting` is null until the user has answered. */
+export type AccountFormValues = Omit<AccountFields, 'isPreexisting'> & { isPreexisting: boolean | null };
+
+export function createAccountFormSchema(
+  account: Account,
+  { accounts, entries }: Ledger,
+): z.ZodType<AccountFields, AccountFormValues> {
+  const otherNames = accounts.filter(({ id }) => id !== account.id).map(({ name }) => name);
+  return z.object({
+    name: createAccountNameSchema(otherNames),
+    kind: accountKindSchema.superRefine((kind, context) => {
+      const { invalidMonths } = analyzeKindChange(account, kind, entries);
+      if (invalidMonths.length === 0) return;
+      const status = account.kind === 'credit_card' ? 'in credit' : 'overdrawn';
+      context.addIssue(
+        `This account was ${status} in ${formatList(invalidMonths.map(formatMonth))}, and this kind cannot be. Edit that in History first, or keep its kind.`,
+      );
+    }),
+    includeFromMonth: monthSchema.nullable(),
+    isPreexisting: z
+      .boolean()
+      .nullable()
+      .pipe(z.boolean('Choose whether you already had this account or it is new.')),
+  });
+}
