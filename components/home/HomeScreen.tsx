@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { NextGoalSection } from '@/components/goals/NextGoalSection';
+import { InvestmentsSection } from '@/components/investments/InvestmentsSection';
 import { SummaryText } from '@/components/ui/SummaryText';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useAppSelector } from '@/hooks/useStore';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactElement {
         </>
       )}
       <NextGoalSection />
+      <InvestmentsSection />
       <NextSteps />
     </TabScreen>
   );

@@ -1,5 +1,7 @@
 import 'expo-router/testing-library';
 
+import './reanimatedMock';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
