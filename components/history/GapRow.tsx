@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/ChipButton';
+import { GroupedRow } from '@/components/ui/GroupedRow';
+import { MonthBadge } from '@/components/ui/IconBadge';
+import type { GapItem } from '@/lib/domain/listHistoryYears';
+import { addMonths } from '@/lib/domain/month';
+import { formatMonth, formatMonthName, formatShortMonth } from '@/lib/format/formatMonth';
+import type { Phrase } from '@/lib/format/phrase';
+
+import { openEntry } from './openEntry';
+
+export function GapRow({ item }: { item: GapItem }): ReactElement {
+  const { month, monthCount } = item;
+  return (
+    <GroupedRow
+      leading={<MonthBadge month={month} isGap />}
+      title={describePeriod(item)}
+      titleColor="textMuted"
+      subtitle={monthCount === 1 ? 'No entry' : `No entry for ${monthCount} months`}
+      trailing={<Chip icon="add" text="Add" />}
+      accessibilityHint={`Adds ${formatMonth(month)}`}
+      onPress={() => openEntry(month)}
+    />
+  );
+}
+
+function describePeriod({ month, monthCount }: GapItem): Phrase {
+  if (monthCount === 1) return { text: formatMonthName(month), spoken: formatMonth(month) };
+  const firstMonth = addMonths(month, 1 - monthCount);
+  return {
+    text: `${formatShortMonth(firstMonth)} to ${formatShortMonth(month)}`,
+    spoken: `${formatMonth(firstMonth)} to ${formatMonth(month)}`,
+  };
+}

@@ -1,0 +1,42 @@
+import { useDialogs } from '@/components/ui/useDialogs';
+import { useSaveChange } from '@/hooks/useSaveChange';
+import { useAppSelector } from '@/hooks/useStore';
+import { listPaidInTransfers, removeEntry, removeEntryKeepingPaidIn } from '@/lib/domain/removeEntry';
+import type { Month } from '@/lib/domain/schema';
+import { formatMonth } from '@/lib/format/formatMonth';
+import { saveLedger } from '@/lib/store/saveThunks';
+import { selectLedger } from '@/lib/store/selectors';
+
+import { createPaidInQuestion, describeRemoval } from './removalQuestions';
+
+/** Returns a function that removes the entry of `month` after confirmation. Cancelling changes nothing. */
+export function useRemoveMonth(month: Month): () => Promise<void> {
+  const ledger = useAppSelector(selectLedger);
+  const { askQuestion, confirmAction } = useDialogs();
+  const saveChange = useSaveChange();
+
+  return async () => {
+    const entry = ledger.entries.find((candidate) => candidate.month === month);
+    if (!entry) return;
+
+    const isConfirmed = await confirmAction({
+      icon: 'trash-outline',
+      title: `Remove ${formatMonth(month)}?`,
+      message: describeRemoval(entry),
+      confirmLabel: 'Remove month',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    const transfers = listPaidInTransfers(ledger, month);
+    const shouldKeepPaidIn =
+      transfers.length > 0 && (await askQuestion(createPaidInQuestion(month, transfers)));
+    if (shouldKeepPaidIn === undefined) return;
+
+    const applyRemoval = shouldKeepPaidIn ? removeEntryKeepingPaidIn : removeEntry;
+    await saveChange(
+      saveLedger((currentLedger) => applyRemoval(currentLedger, month)),
+      `${formatMonth(month)} removed`,
+    );
+  };
+}
