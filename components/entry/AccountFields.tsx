@@ -66,7 +66,9 @@ export function AccountFields(props: AccountFieldsProps): ReactElement {
     <Controller
       control={control}
       name={`accounts.${index}.balance`}
-      render={({ field, fieldState }) => {
+      render={({ field, fieldState, formState }) => {
+        // `paidIn` also validates this field, which the user may not have reached yet.
+        const error = fieldState.isTouched || formState.isSubmitted ? fieldState.error?.message : undefined;
         const carryingText = describeCarrying(field.value, fieldState.isTouched);
         return (
           <AmountRow
@@ -75,10 +77,10 @@ export function AccountFields(props: AccountFieldsProps): ReactElement {
             kind={account.kind}
             month={month}
             reference={previousAmount ?? nextAmount}
-            error={fieldState.error?.message}
+            error={error}
             onSubmit={() => onSubmitField(field.name)}
           >
-            {carryingText !== null && !fieldState.error && (
+            {carryingText !== null && error === undefined && (
               <AppText variant="secondary" color="warning">
                 {carryingText}
               </AppText>

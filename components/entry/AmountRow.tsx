@@ -19,7 +19,7 @@ import {
   type AmountInput,
   type AmountKind,
 } from './amountInput';
-import { describePossibleTypo, formatNearbyMonth } from './entryText';
+import { describePossibleTypo, describeReference, formatNearbyMonth } from './entryText';
 
 const SIGN_LABELS: Partial<Record<AmountKind, string>> = {
   checking: 'Overdrawn',
@@ -64,7 +64,6 @@ export function AmountRow({
   const amount = readAmount(value, kind, formatter.decimalSeparator);
   const isNegative = hasNegativeSign(value, kind, formatter.decimalSeparator);
   const signLabel = SIGN_LABELS[kind];
-  const referenceMonthName = reference && formatNearbyMonth(reference.month, month);
 
   // A half-typed amount is always too small, so the question waits for a pause or for the field to be left.
   const [debouncedAmount, setDebouncedAmount] = useState(amount);
@@ -80,7 +79,7 @@ export function AmountRow({
   return (
     <FieldRow
       title={title}
-      hint={reference ? [`${referenceMonthName}: `, { amount: reference.amount, isExact: true }] : undefined}
+      hint={reference ? describeReference(reference, month, formatter) : undefined}
       error={error}
       footer={
         <>
@@ -95,13 +94,13 @@ export function AmountRow({
           {reference && isBlank(value) ? (
             <ChipButton
               text="Same"
-              label={`${title}: same as ${referenceMonthName}`}
+              label={`${title}: same as ${formatNearbyMonth(reference.month, month)}`}
               onPress={() => onChange(toAmountInput(reference.amount, formatter))}
             />
           ) : (
             signLabel && (
               <ChipButton
-                text={isNegative || kind === 'credit_card' ? signLabel : '+/−'}
+                text={isNegative || (kind === 'credit_card' && error) ? signLabel : '+/−'}
                 label={`${title} ${signLabel.toLowerCase()}`}
                 isChecked={isNegative}
                 onPress={() => onChange(toggleSign(value, kind, formatter))}

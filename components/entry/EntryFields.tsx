@@ -1,6 +1,6 @@
 import { groups } from 'd3-array';
 import { Fragment, memo, type ReactElement } from 'react';
-import { Controller, type FieldPath, type UseFormReturn } from 'react-hook-form';
+import { Controller, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -11,15 +11,15 @@ import { hasMarketValue, isLiability } from '@/lib/domain/account';
 import type { AccountContext, EntryContext } from '@/lib/domain/getEntryContext';
 
 import { AccountFields } from './AccountFields';
+import { getActiveCorrection } from './accountSchema';
 import { isBlank } from './amountInput';
 import { AmountRow } from './AmountRow';
-import { getActiveCorrection, type EntryValues, type ParsedEntry } from './entrySchema';
+import type { EntryFormApi, EntryValues } from './entrySchema';
 
 type FieldName = FieldPath<EntryValues>;
-type EntryFieldsProps = Pick<
-  UseFormReturn<EntryValues, unknown, ParsedEntry>,
-  'control' | 'getValues' | 'setFocus'
-> & { entryContext: EntryContext };
+type EntryFieldsProps = Pick<EntryFormApi, 'control' | 'getValues' | 'setFocus'> & {
+  entryContext: EntryContext;
+};
 
 /** Memoized, because the form around it renders again when it becomes dirty. */
 export const EntryFields = memo(function EntryFields({

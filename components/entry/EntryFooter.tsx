@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -12,10 +12,16 @@ import { EMPTY_INPUT, isBlank, readAmount } from './amountInput';
 import type { EntryControl } from './entrySchema';
 import { TotalBar } from './TotalBar';
 
-type EntryFooterProps = { control: EntryControl; accounts: AccountContext[]; onSave: PressHandler };
+type EntryFooterProps = {
+  control: EntryControl;
+  accounts: AccountContext[];
+  onSave: PressHandler;
+  /** A further action, shown once there is a balance to save. */
+  children: ReactNode;
+};
 
 /** The net worth that the form would store, with Save. */
-export function EntryFooter({ control, accounts, onSave }: EntryFooterProps): ReactElement {
+export function EntryFooter({ control, accounts, onSave, children }: EntryFooterProps): ReactElement {
   const { decimalSeparator } = useFormatter();
   const values = useWatch({ control, name: 'accounts' });
   const formError = useFormState({ control }).errors.root?.message;
@@ -33,7 +39,9 @@ export function EntryFooter({ control, accounts, onSave }: EntryFooterProps): Re
 
   return (
     <>
-      {formError !== undefined && blankRows.length === rows.length && <InlineMessage phrase={formError} />}
+      {blankRows.length < rows.length
+        ? children
+        : formError !== undefined && <InlineMessage phrase={formError} />}
       <TotalBar
         label={carriedCount > 0 ? `Net worth · ${carriedCount} carried over` : 'Net worth'}
         amount={netWorth}

@@ -63,10 +63,9 @@ export function EntryForm({ initialMonth, minMonth, saleAccount }: EntryFormProp
     />
   );
   const footer = (
-    <>
+    <EntryFooter key={month} control={form.control} accounts={accounts} onSave={saveAndClose}>
       {hasTallWindow && backfillButton}
-      <EntryFooter key={month} control={form.control} accounts={accounts} onSave={saveAndClose} />
-    </>
+    </EntryFooter>
   );
   return (
     // The key scrolls back to the top for each further month of a backfill.
@@ -74,7 +73,7 @@ export function EntryForm({ initialMonth, minMonth, saleAccount }: EntryFormProp
       {monthField}
       {saleAccount && (
         <Footnote
-          phrase={`Saving leaves ${saleAccount.name} empty and archives it from ${formatMonth(addMonths(month, 1))}. Also update the account that received the money, and any loan it paid off.`}
+          phrase={`Saving sets ${saleAccount.name} to zero and archives it from ${formatMonth(addMonths(month, 1))}. Also update the account that received the money, and any loan it paid off.`}
         />
       )}
       <EntryFields

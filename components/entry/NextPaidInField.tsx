@@ -4,13 +4,13 @@ import { Controller, useWatch } from 'react-hook-form';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { countMonthsBetween } from '@/lib/domain/month';
-import { suggestNextPaidIn, type PaidInCorrection } from '@/lib/domain/paidInCorrection';
+import type { PaidInCorrection } from '@/lib/domain/paidInCorrection';
 import { formatMonth, formatRecentMonth, formatShortMonthName } from '@/lib/format/formatMonth';
 import type { Phrase } from '@/lib/format/phrase';
 
 import type { AccountFieldsProps } from './AccountFields';
-import { isBlank, readAmount, toAmountInput } from './amountInput';
-import { getActiveCorrection } from './entrySchema';
+import { getActiveCorrection, getNextPaidInInput } from './accountSchema';
+import { isBlank } from './amountInput';
 import { PaidInField } from './PaidInField';
 
 /** Shows the `paidIn` of the account's next balance for correction while the form changes its period. */
@@ -21,31 +21,24 @@ export function NextPaidInField({
   onSubmitField,
 }: AccountFieldsProps): ReactElement | null {
   const formatter = useFormatter();
-  const [balance, paidIn] = useWatch({
-    control,
-    name: [`accounts.${index}.balance`, `accounts.${index}.paidIn`],
-  });
-  const correction = getActiveCorrection(context, !isBlank(balance));
+  const values = useWatch({ control, name: `accounts.${index}` });
+  const correction = getActiveCorrection(context, !isBlank(values.balance));
   if (!correction) return null;
 
-  const suggestedAmount = suggestNextPaidIn(
-    correction,
-    readAmount(paidIn, 'paidIn', formatter.decimalSeparator),
-  );
   return (
     <>
       <InlineMessage tone="warning" phrase={describeCorrection(correction)} />
       <Controller
         control={control}
         name={`accounts.${index}.nextPaidIn`}
-        shouldUnregister
+
         render={({ field, fieldState }) => (
           <PaidInField
             {...field}
             accountName={context.account.name}
             period={`${formatShortMonthName(correction.startMonth)} to ${formatShortMonthName(correction.month)}`}
             labelSuffix={`, ${formatMonth(correction.month)}`}
-            value={field.value ?? toAmountInput(suggestedAmount, formatter)}
+            value={getNextPaidInInput(correction, values, formatter)}
             error={fieldState.error?.message}
             onSubmit={() => onSubmitField(field.name)}
           />
@@ -64,6 +57,6 @@ function describeCorrection({ month, startMonth, storedStartMonth, storedPaidIn 
     { amount: Math.abs(storedPaidIn), isExact: true },
     storedPaidIn < 0 ? ' withdrawn' : ' paid in',
     isAfterGap ? ` since ${formatRecentMonth(storedStartMonth, month)}` : '',
-    `. It now covers ${period}, so check it below.`,
+    `. Check it for ${period}.`,
   ];
 }

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
+import { PhraseText } from '@/components/ui/PhraseText';
 import { ScaledAmount } from '@/components/ui/ScaledAmount';
 import type { PressHandler } from '@/components/ui/TouchTarget';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Cents } from '@/lib/domain/schema';
-import { speakPhrase } from '@/lib/format/phrase';
+import { speakPhrase, type Phrase } from '@/lib/format/phrase';
 
-type TotalBarProps = { label: string; amount: Cents; onSave: PressHandler };
+type TotalBarProps = { label: Phrase; amount: Cents; onSave: PressHandler };
 
 /** The running total of a form beside its Save button. */
 export function TotalBar({ label, amount, onSave }: TotalBarProps): ReactElement {
@@ -19,9 +19,7 @@ export function TotalBar({ label, amount, onSave }: TotalBarProps): ReactElement
   return (
     <View style={styles.bar}>
       <View accessible aria-label={speakPhrase([label, ': ', total], formatter)} style={styles.total}>
-        <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.5}>
-          {label}
-        </AppText>
+        <PhraseText phrase={label} variant="secondary" color="textMuted" maxFontSizeMultiplier={1.5} />
         <ScaledAmount phrase={total} variant="figure" />
       </View>
       <View style={styles.button}>

@@ -65,7 +65,12 @@ export function createInputSchema(
   });
 }
 
-function parseInput(input: AmountInput, kind: AmountKind, decimalSeparator: string): Result<Cents | null> {
+/** Returns the signed amount of `input`, which is null if it is blank, or a message for the user. */
+export function parseInput(
+  input: AmountInput,
+  kind: AmountKind,
+  decimalSeparator: string,
+): Result<Cents | null> {
   if (isBlank(input)) return { ok: true, value: null };
   const result = parseAmount(input.text, decimalSeparator);
   if (!result.ok) return result;

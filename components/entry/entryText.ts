@@ -1,11 +1,20 @@
 import type { DatedAmount } from '@/lib/domain/getEntryContext';
 import { addMonths, resolveReferenceDay } from '@/lib/domain/month';
 import type { Cents, Month } from '@/lib/domain/schema';
-import { formatCalendarDay, formatRecentMonth } from '@/lib/format/formatMonth';
+import type { AmountFormatter } from '@/lib/format/amountFormatter';
+import {
+  formatCalendarDay,
+  formatMonthName,
+  formatRecentMonth,
+  formatShortMonthName,
+} from '@/lib/format/formatMonth';
+import { formatPhrase, type Phrase } from '@/lib/format/phrase';
 
 import type { AmountKind } from './amountInput';
 
 const TYPO_FACTOR = 10;
+/** The number of characters that fit beside a chip and a field. */
+const MAX_HINT_LENGTH = 17;
 
 /** Omits the year for the month after `entryMonth` and the eleven months before that one. */
 export function formatNearbyMonth(month: Month, entryMonth: Month): string {
@@ -14,6 +23,19 @@ export function formatNearbyMonth(month: Month, entryMonth: Month): string {
 
 export function describeReferenceDay(month: Month, referenceDay: number): string {
   return `Balances on ${formatCalendarDay({ month, day: resolveReferenceDay(month, referenceDay) })}`;
+}
+
+/** Returns a hint such as `December: $2,396`, with a short month name if it would not fit on one line. */
+export function describeReference(
+  { month, amount }: DatedAmount,
+  entryMonth: Month,
+  formatter: AmountFormatter,
+): Phrase {
+  const monthText = formatNearbyMonth(month, entryMonth);
+  const amountPhrase = [': ', { amount, isExact: true }];
+  const isLong = formatPhrase([monthText, amountPhrase], formatter).length > MAX_HINT_LENGTH;
+  const shortText = monthText.replace(formatMonthName(month), formatShortMonthName(month));
+  return [{ text: isLong ? shortText : monthText, spoken: monthText }, amountPhrase];
 }
 
 /** Returns a question if `typed` looks like a typo beside `reference`, or null if it does not. */

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -11,11 +11,11 @@ import { addMonths } from '@/lib/domain/month';
 import type { Ledger, Month } from '@/lib/domain/schema';
 import { selectLedger } from '@/lib/store/selectors';
 
-import { createEntrySchema, createEntryValues, type EntryValues, type ParsedEntry } from './entrySchema';
+import { createEntrySchema, createEntryValues, type EntryFormApi, type ParsedEntry } from './entrySchema';
 import { useSaveEntry } from './useSaveEntry';
 
 type EntryFormState = {
-  form: UseFormReturn<EntryValues, unknown, ParsedEntry>;
+  form: EntryFormApi;
   /** A snapshot from when the month was opened, so that saving does not change the closing form. */
   context: EntryContext;
   /** The number of months saved without leaving the form. */
@@ -32,10 +32,7 @@ export function useEntryForm(initialMonth: Month, saleAccountId?: string): Entry
   const saveEntry = useSaveEntry();
   const [context, setContext] = useState(() => getEntryContext(ledger, initialMonth, saleAccountId));
   const [savedMonthCount, setSavedMonthCount] = useState(0);
-  const resolver = useMemo(
-    () => zodResolver(createEntrySchema(context, formatter.decimalSeparator)),
-    [context, formatter],
-  );
+  const resolver = useMemo(() => zodResolver(createEntrySchema(context, formatter)), [context, formatter]);
   const form = useForm({ resolver, mode: 'onTouched', defaultValues: createEntryValues(context, formatter) });
   const { confirmDiscard, leaveForm } = useDiscardGuard(form.formState.isDirty);
 

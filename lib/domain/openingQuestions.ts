@@ -4,17 +4,15 @@ import type { Account, Ledger, Month, MonthEntry } from './schema';
 /** Whether the user already had `account` in `emptyMonth`, the last entry before its first balance. */
 export type OpeningQuestion = { account: Account; emptyMonth: Month; firstMonth: Month };
 
-/**
- * Returns a question for each account whose `isPreexisting` is not settled for `updatedLedger`: its first balance
- * has an entry before it for the first time, or has moved to or before the entry that the last answer was about.
- */
+type Opening = { emptyEntry?: MonthEntry; firstEntry?: MonthEntry };
+
+/** Returns a question for each account whose `isPreexisting` the change to `updatedLedger` puts in doubt. */
 export function findOpeningQuestions(ledger: Ledger, updatedLedger: Ledger): OpeningQuestion[] {
   return ledger.accounts.flatMap((account) => {
-    const stored = findOpeningMonths(ledger.entries, account.id);
-    const { emptyMonth, firstMonth } = findOpeningMonths(updatedLedger.entries, account.id);
-    if (!stored.firstMonth || !firstMonth || !emptyMonth || !isAccountActive(account, emptyMonth)) return [];
-    const isSettled = stored.emptyMonth !== undefined && stored.emptyMonth <= emptyMonth;
-    return isSettled ? [] : [{ account, emptyMonth, firstMonth }];
+    const { emptyEntry, firstEntry } = findOpening(updatedLedger.entries, account.id);
+    if (!emptyEntry || !firstEntry || !isAccountActive(account, emptyEntry.month)) return [];
+    if (isAnswered(account, emptyEntry, findOpening(ledger.entries, account.id))) return [];
+    return [{ account, emptyMonth: emptyEntry.month, firstMonth: firstEntry.month }];
   });
 }
 
@@ -27,10 +25,14 @@ export function applyOpeningAnswers(ledger: Ledger, answers: Map<string, boolean
   return { ...ledger, accounts };
 }
 
-function findOpeningMonths(
-  entries: MonthEntry[],
-  accountId: string,
-): { emptyMonth?: Month; firstMonth?: Month } {
+function findOpening(entries: MonthEntry[], accountId: string): Opening {
   const firstIndex = entries.findIndex((entry) => entry.balances[accountId]);
-  return { emptyMonth: entries[firstIndex - 1]?.month, firstMonth: entries[firstIndex]?.month };
+  return { emptyEntry: entries[firstIndex - 1], firstEntry: entries[firstIndex] };
+}
+
+function isAnswered(account: Account, emptyEntry: MonthEntry, storedOpening: Opening): boolean {
+  // The account form asks when an account is added after an entry.
+  if (!storedOpening.firstEntry) return account.createdAt >= emptyEntry.enteredAt;
+  // An answer holds until the first balance moves to or before the entry that it was about.
+  return storedOpening.emptyEntry !== undefined && storedOpening.emptyEntry.month <= emptyEntry.month;
 }

@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+
+import { createLedger } from '@/dev/ledgers/createLedger';
+import { openEntry, recordMonth, typeFields } from '@/test/support/entryActions';
+import { readStoredState, renderApp } from '@/test/support/renderApp';
+import { getInput, pressButton, typeText } from '@/test/support/userActions';
+
+const NEXT_FIELD_LABEL = 'Investment paid in, December 2026';
+const DECEMBER_BALANCES = { checking: 500_00, investment: { amount: 1700_00, paidIn: 600_00 } };
+const gapLedger = createLedger({
+  '2026-09': { checking: 500_00, investment: 1000_00 },
+  '2026-12': DECEMBER_BALANCES,
+});
+
+const readLatestBalance = (adapters) => readStoredState(adapters).ledger.entries.at(-1).balances.investment;
+
+describe('filling a gap', () => {
+  const octoberFields = { 'Investment balance': '1200', 'Investment paid in': '200' };
+
+  test('shows the rest of the next paidIn', async () => {
+    await renderApp({ ledger: gapLedger, url: '/entry?month=2026-10' });
+
+    await typeFields(octoberFields);
+
+    expect(getInput(NEXT_FIELD_LABEL)).toHaveDisplayValue('400');
+  });
+
+  test('stores the figure that the user types for the next paidIn', async () => {
+    const adapters = await renderApp({ ledger: gapLedger });
+
+    await recordMonth('2026-10', { ...octoberFields, [NEXT_FIELD_LABEL]: '450' });
+
+    expect(readLatestBalance(adapters).paidIn).toBe(450_00);
+  });
+
+  test('drops the correction when the balance is cleared again', async () => {
+    const adapters = await renderApp({ ledger: gapLedger, url: '/entry?month=2026-10' });
+    await typeFields({ 'Investment balance': '1200', [NEXT_FIELD_LABEL]: 'x' });
+
+    await typeFields({ 'Investment balance': '', 'Checking balance': '500' });
+    await pressButton('Save');
+
+    expect(screen.getByText('October saved')).toBeVisible();
+    expect(readLatestBalance(adapters).paidIn).toBe(600_00);
+  });
+});
+
+test('names the period of paidIn after a gap', async () => {
+  await renderApp({ ledger: gapLedger, url: '/entry?month=2026-12' });
+
+  expect(screen.getByText('Paid in since September')).toBeVisible();
+});
+
+test('requires the next paidIn when a backfill lengthens its period', async () => {
+  await renderApp({ ledger: createLedger({ '2026-12': DECEMBER_BALANCES }) });
+
+  await recordMonth('2026-06', { 'Checking balance': '500', 'Investment balance': '900' });
+
+  expect(screen.getByText('Enter what you paid in over this whole time, or 0.')).toBeVisible();
+});
+
+test('says when the next entry would carry a typed balance', async () => {
+  await renderApp({
+    ledger: createLedger({ '2026-12': { checking: 500_00 } }, { accounts: { investment: {} } }),
+  });
+  await openEntry('2026-11');
+
+  await typeText('Investment balance', '900');
+
+  expect(screen.getByText('Also counts in December, which has no balance for it')).toBeVisible();
+});
+
+describe('recording a sale', () => {
+  const renderSale = (month, accountId = 'investment') =>
+    renderApp({ ledger: gapLedger, url: `/entry?month=${month}&saleAccountId=${accountId}` });
+
+  async function recordSale(month) {
+    const adapters = await renderSale(month);
+    await typeText('Investment withdrawn', '1800');
+    await pressButton('Save');
+    return adapters;
+  }
+
+  test('stores a balance of 0 with the proceeds as withdrawn', async () => {
+    const adapters = await recordSale('2027-01');
+
+    expect(readLatestBalance(adapters)).toEqual({ amount: 0, paidIn: -1800_00 });
+  });
+
+  test('keeps what was paid in earlier in the same month', async () => {
+    const adapters = await recordSale('2026-12');
+
+    expect(readLatestBalance(adapters)).toEqual({ amount: 0, paidIn: -1200_00 });
+  });
+
+  test('archives the account from the month after', async () => {
+    const adapters = await recordSale('2027-01');
+
+    expect(readStoredState(adapters).ledger.accounts[1].archivedFromMonth).toBe('2027-02');
+  });
+
+  test('requires the proceeds', async () => {
+    await renderSale('2027-01');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter what you received for it, or 0.');
+  });
+
+  test('cannot precede the latest balance', async () => {
+    await renderSale('2026-10');
+
+    expect(screen.getByRole('button', { name: 'Month: December 2026' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+  });
+
+  test('explains an unknown account id', async () => {
+    await renderSale('2027-01', 'unknown');
+
+    expect(screen.getByRole('heading', { name: 'This account is not here' })).toBeVisible();
+  });
+});
