@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   // Offsets the invisible part of the button's touch target.
   menuButton: { marginStart: -SPACING.sm, marginEnd: -14 },
   // Continues the title column of the row.
-  footer: { marginTop: -SPACING.md, paddingStart: 66, paddingEnd: 14, paddingBottom: SPACING.md },
+  footer: { marginTop: -10, paddingStart: 66, paddingEnd: 14, paddingBottom: SPACING.md },
 });

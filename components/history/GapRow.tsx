@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/ChipButton';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { MonthBadge } from '@/components/ui/IconBadge';
 import type { GapItem } from '@/lib/domain/listHistoryYears';
-import { addMonths } from '@/lib/domain/month';
+import { addMonths, getYear } from '@/lib/domain/month';
 import { formatMonth, formatMonthName, formatShortMonth } from '@/lib/format/formatMonth';
 import type { Phrase } from '@/lib/format/phrase';
 
@@ -28,8 +28,9 @@ export function GapRow({ item }: { item: GapItem }): ReactElement {
 function describePeriod({ month, monthCount }: GapItem): Phrase {
   if (monthCount === 1) return { text: formatMonthName(month), spoken: formatMonth(month) };
   const firstMonth = addMonths(month, 1 - monthCount);
+  const formatBound = getYear(firstMonth) === getYear(month) ? formatMonthName : formatShortMonth;
   return {
-    text: `${formatShortMonth(firstMonth)} to ${formatShortMonth(month)}`,
+    text: `${formatBound(firstMonth)} to ${formatBound(month)}`,
     spoken: `${formatMonth(firstMonth)} to ${formatMonth(month)}`,
   };
 }

@@ -33,7 +33,7 @@ export function HistoryScreen(): ReactElement {
         <EmptyState
           illustration={<IconBadge icon="time-outline" isLarge />}
           title="Your months will be here"
-          message="Each one shows your net worth and what changed. You can edit or remove it at any time."
+          message="Each one shows your net worth and what changed. You can always edit or remove it."
         >
           <ActionButton label="Record your first month" onPress={addMonth} />
         </EmptyState>

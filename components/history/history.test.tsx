@@ -130,6 +130,16 @@ describe('removal', () => {
     expect(screen.getByText(/^This deletes its 5 balances, take-home pay and note\./)).toBeVisible();
   });
 
+  test('keeps the net worth of a month that carries a balance of the removed first month', async () => {
+    await renderHistory(
+      createLedger({ '2026-11': { checking: 100_00, savings: 900_00 }, '2026-12': { checking: 200_00 } }),
+    );
+
+    await removeMonth('November 2026');
+
+    expect(getRow('December 2026')).toHaveAccessibleName('December 2026, net worth 1,100 US dollars');
+  });
+
   test('asks for confirmation after a swipe', async () => {
     await renderHistory(INVESTMENT_LEDGER);
 

@@ -12,7 +12,6 @@ export function listEntryMarks({ stat, redeemedGoals }: EntryItem): EntryMark[] 
     marks.push({ text, color });
   }
 
-  if (stat.change === null) addMark('First month');
   if (stat.elapsedMonths > 1) addMark(describeGap(stat));
   if (stat.isTotalOnly) addMark('Total only');
   if (stat.carriedAccountIds.length > 0) addMark(`${stat.carriedAccountIds.length} carried over`, 'warning');

@@ -22,7 +22,7 @@ export function useRemoveMonth(month: Month): () => Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'trash-outline',
       title: `Remove ${formatMonth(month)}?`,
-      message: describeRemoval(entry),
+      message: describeRemoval(ledger, entry),
       confirmLabel: 'Remove month',
       isDestructive: true,
     });

@@ -11,7 +11,7 @@ export function RateExplanation(): ReactElement {
       <RowGroup>
         <GroupedRow
           title="Adjusted saving"
-          subtitle="The change in your net worth, minus the price effect, plus what you spent on goals. An account that you already had does not count when you start tracking it. The table is rounded so that each month adds up."
+          subtitle="The change in your net worth, minus the price effect, plus what you spent on goals. The first balance of an account that you already had is left out. The table is rounded so that each month adds up."
         />
         <GroupedRow
           title="The best-fit line"

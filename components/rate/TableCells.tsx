@@ -21,7 +21,7 @@ export function ColumnHeaders({
   return (
     <View aria-hidden>
       <View style={[styles.columns, styles.headers]}>
-        <AppText variant="label" style={{ width: columnWidths.month }}>
+        <AppText variant="caption" style={{ width: columnWidths.month }}>
           {year}
         </AppText>
         {TABLE_COLUMNS.map(({ key, label }, index) => (

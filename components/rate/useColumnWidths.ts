@@ -19,14 +19,14 @@ export function useColumnWidths(rows: TableRow[]): ColumnWidths | null {
 
   function estimateWidth(texts: string[], variant: TextVariant): number {
     const characterCount = Math.max(...texts.map((text) => text.length));
-    return characterCount * TEXT_VARIANTS[variant].fontSize * CHARACTER_WIDTH_RATIO * fontScale;
+    return characterCount * TEXT_VARIANTS[variant].fontSize * CHARACTER_WIDTH_RATIO * fontScale + SPACING.xs;
   }
 
   const month = estimateWidth(['YYYY'], 'label');
   const amounts = TABLE_COLUMNS.map((column) => {
     const cells = rows.map((row) => formatCell(row, column, formatter));
     const headerWidth = estimateWidth(column.label.split(' '), 'caption');
-    return Math.max(headerWidth, estimateWidth(cells, 'smallAmount')) + SPACING.xs;
+    return Math.max(headerWidth, estimateWidth(cells, 'smallAmount'));
   });
   return month + sum(amounts) <= cardWidth ? { month, amounts } : null;
 }

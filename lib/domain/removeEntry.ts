@@ -10,7 +10,10 @@ const ZERO_BALANCE: Balance = { amount: 0, paidIn: null };
 /** Removes the entry of `month`. An account's earliest balance moves into the next entry if that carries it. */
 export function removeEntry(ledger: Ledger, month: Month): Ledger {
   const nextEntry = findNextEntry(ledger, month);
-  const movedBalances = getMovedBalances(ledger, month);
+  const movedIds = listMovedAccounts(ledger, month).map((account) => account.id);
+  const movedBalances = Object.fromEntries(
+    Object.entries(getBalances(ledger, month)).filter(([id]) => movedIds.includes(id)),
+  );
   const entries = ledger.entries
     .filter((entry) => entry.month !== month)
     .map((entry) => (entry === nextEntry ? mergeBalances(entry, movedBalances) : entry));
@@ -22,13 +25,23 @@ export function removeEntryKeepingPaidIn(ledger: Ledger, month: Month): Ledger {
   return listPaidInTransfers(ledger, month).reduce(applyTransfer, removeEntry(ledger, month));
 }
 
+/** Returns the accounts whose earliest balance is in `month` and is carried by the next entry. */
+export function listMovedAccounts(ledger: Ledger, month: Month): Account[] {
+  const nextEntry = findNextEntry(ledger, month);
+  if (!nextEntry) return [];
+  return ledger.accounts.filter((account) => {
+    const isCarried = !nextEntry.balances[account.id] && isAccountActive(account, nextEntry.month);
+    return isCarried && ledger.entries.find((entry) => entry.balances[account.id])?.month === month;
+  });
+}
+
 /** Returns the `paidIn` amounts that `removeEntry` discards although a later entry can take them. */
 export function listPaidInTransfers(ledger: Ledger, month: Month): PaidInTransfer[] {
   const balances = getBalances(ledger, month);
-  const movedBalances = getMovedBalances(ledger, month);
+  const movedAccounts = listMovedAccounts(ledger, month);
   return ledger.accounts.flatMap((account) => {
     const balance = balances[account.id];
-    if (!balance?.paidIn || movedBalances[account.id]) return [];
+    if (!balance?.paidIn || movedAccounts.includes(account)) return [];
 
     let targetEntry = ledger.entries.find((entry) => entry.month > month && entry.balances[account.id]);
     // A sale may have no later balance. It moves to the next entry, so that its gain stays a market effect.
@@ -51,20 +64,6 @@ function applyTransfer(ledger: Ledger, { account, paidIn, targetEntry }: PaidInT
       entry.month === month ? mergeBalances(entry, { [account.id]: balance }) : entry,
     ),
   };
-}
-
-/** Returns the balances of `month` that are their account's earliest and that the next entry carries. */
-function getMovedBalances(ledger: Ledger, month: Month): MonthEntry['balances'] {
-  const nextEntry = findNextEntry(ledger, month);
-  const movedBalances: MonthEntry['balances'] = {};
-  for (const account of ledger.accounts) {
-    const earliestEntry = ledger.entries.find((entry) => entry.balances[account.id]);
-    const balance = earliestEntry?.month === month && earliestEntry.balances[account.id];
-    const isCarried =
-      nextEntry && !nextEntry.balances[account.id] && isAccountActive(account, nextEntry.month);
-    if (balance && isCarried) movedBalances[account.id] = balance;
-  }
-  return movedBalances;
 }
 
 function getBalances({ entries }: Ledger, month: Month): MonthEntry['balances'] {
