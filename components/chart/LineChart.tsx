@@ -12,7 +12,7 @@ import type { Phrase } from '@/lib/format/phrase';
 
 import { ChartCursor } from './ChartCursor';
 import { ChartPlot } from './ChartPlot';
-import { calculateTicks, createChartScale } from './chartScale';
+import { calculateSeriesTicks, createChartScale } from './chartScale';
 import type { ChartSeries } from './SeriesGraphic';
 
 const AXIS_CHARACTER_WIDTH = 8;
@@ -35,7 +35,7 @@ export function LineChart({ series, summary, height = 132 }: LineChartProps): Re
   const [firstMonth, lastMonth] = extent(allPoints, (point) => point.month);
   if (firstMonth === undefined) return null;
 
-  const ticks = calculateTicks(allPoints.map((point) => point.value));
+  const ticks = calculateSeriesTicks(series[0].points, allPoints);
   const tickLabels = formatter.formatTicks(ticks);
   const axisWidth = Math.max(...tickLabels.map((label) => label.length)) * AXIS_CHARACTER_WIDTH + SPACING.sm;
   const size = { width: cardWidth - axisWidth, height };

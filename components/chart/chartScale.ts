@@ -10,6 +10,8 @@ const TARGET_TICK_COUNT = 3;
 const MIN_VALUE_RANGE = 4 * CENTS_PER_UNIT;
 /** Room for the end marker at the edges of the plot. */
 const PLOT_PADDING = 7;
+/** The fraction of the value range by which a reference line may extend into `PLOT_PADDING`. */
+const MAX_OVERSHOOT = 0.04;
 
 /** `details` are further lines that the tooltip shows and screen readers speak after the value. */
 export type ChartPoint = { month: Month; value: number; details?: Phrase[] };
@@ -25,6 +27,16 @@ export function calculateTicks(values: number[]): Cents[] {
     high += margin;
   }
   return ticks(...nice(low, high, TARGET_TICK_COUNT), TARGET_TICK_COUNT);
+}
+
+/** Returns ticks for `mainPoints`, extended to those of `allPoints` that the plot's padding cannot hold. */
+export function calculateSeriesTicks(mainPoints: ChartPoint[], allPoints: ChartPoint[]): Cents[] {
+  const [low = 0, high = 0] = extent(mainPoints, (point) => point.value);
+  const margin = (high - low) * MAX_OVERSHOOT;
+  const outliers = allPoints
+    .map(({ value }) => value)
+    .filter((value) => value < low - margin || value > high + margin);
+  return calculateTicks([low, high, ...outliers]);
 }
 
 /** Maps calendar months and values to plot coordinates. A single month lies in the centre. */
