@@ -7,14 +7,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 
 import { FONT_ASSETS } from '@/constants/typography';
-import { INITIAL_STATE } from '@/lib/domain/storedState';
+import { useAdapters } from '@/hooks/useAdapters';
 
-import { AppShell } from './AppShell';
-import { RecoveryScreen } from './RecoveryScreen';
+import { RecoveryShell } from './RecoveryShell';
 import { RootStack } from './RootStack';
 import { useStartup } from './useStartup';
 
 export function RootLayout(): ReactElement | null {
+  const { files } = useAdapters();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const { result, ...recoveryActions } = useStartup();
   const isReady = result !== null && (areFontsLoaded || fontError !== null);
@@ -22,6 +22,11 @@ export function RootLayout(): ReactElement | null {
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);
+
+  // Android may read a shared file after the share sheet has closed, so exports stay until the next launch.
+  useEffect(() => {
+    files.deleteCachedFiles().catch(() => undefined);
+  }, [files]);
 
   if (!isReady) return null;
   return (
@@ -32,9 +37,7 @@ export function RootLayout(): ReactElement | null {
             <RootStack />
           </Provider>
         ) : (
-          <AppShell settings={INITIAL_STATE.settings}>
-            <RecoveryScreen failure={result.error} {...recoveryActions} />
-          </AppShell>
+          <RecoveryShell failure={result.error} {...recoveryActions} />
         )}
       </KeyboardProvider>
     </GestureHandlerRootView>

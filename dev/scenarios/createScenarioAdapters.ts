@@ -1,4 +1,7 @@
+import { createFakeBiometrics } from '@/dev/fakes/createFakeBiometrics';
+import { createFakeNotifications } from '@/dev/fakes/createFakeNotifications';
 import { createMemoryStore, type MemoryStore } from '@/dev/fakes/createMemoryStore';
+import { createPinStore } from '@/dev/fakes/createPinStore';
 import { createDemoLedger } from '@/dev/ledgers/createDemoLedger';
 import { createLedger, createStoredState } from '@/dev/ledgers/createLedger';
 import { createRandomLedger, LEDGER_SIZES } from '@/dev/ledgers/createRandomLedger';
@@ -13,6 +16,10 @@ function createStorage(ledger: Ledger, settings?: Partial<Settings>): MemoryStor
   return createMemoryStore({ [STATE_KEY]: serializeState(createStoredState(ledger, settings)) });
 }
 
+function createLockedStorage(month: Month, lockMode: Settings['lockMode']): MemoryStore {
+  return createStorage(createDemoLedger(month), { lockMode, reminderOn: true });
+}
+
 const SCENARIOS: Record<string, (currentMonth: Month) => Partial<Adapters>> = {
   demo: (month) => ({ storage: createStorage(createDemoLedger(month)) }),
   empty: () => ({ storage: createStorage(createLedger({}, { accounts: { total: {} } })) }),
@@ -22,6 +29,24 @@ const SCENARIOS: Record<string, (currentMonth: Month) => Partial<Adapters>> = {
   extreme: (month) => ({ storage: createStorage(createExtremeLedger(month)) }),
   large: (month) => ({
     storage: createStorage(createRandomLedger(LEDGER_SIZES.large, addMonths(month, -1), 1)),
+  }),
+  locked: (month) => ({ storage: createLockedStorage(month, 'pin'), secureStore: createPinStore() }),
+  'locked-biometric': (month) => ({
+    storage: createLockedStorage(month, 'biometric'),
+    secureStore: createPinStore({ isPasscodeResetAllowed: true }),
+    biometrics: Object.assign(createFakeBiometrics(), { promptResult: 'failure' }),
+  }),
+  'pin-missing': (month) => ({
+    storage: createLockedStorage(month, 'pin'),
+    biometrics: Object.assign(createFakeBiometrics(), { enrolledKind: null, isPasscodeSet: false }),
+  }),
+  'pin-unreadable': (month) => ({
+    storage: createLockedStorage(month, 'pin'),
+    secureStore: Object.assign(createMemoryStore(), { isReadFailing: true, isWriteFailing: true }),
+  }),
+  'notifications-denied': (month) => ({
+    storage: createStorage(createDemoLedger(month)),
+    notifications: Object.assign(createFakeNotifications(), { isPermitted: false }),
   }),
   damaged: () => ({ storage: createMemoryStore({ [STATE_KEY]: '{"version":1,"settings":{"curr' }) }),
   'read-error': () => ({ storage: Object.assign(createMemoryStore(), { isReadFailing: true }) }),

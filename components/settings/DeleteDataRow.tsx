@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { GroupedRow } from '@/components/ui/GroupedRow';
+import { useDialogs } from '@/components/ui/useDialogs';
+import { useDeleteAllData } from '@/hooks/useDeleteAllData';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatCount } from '@/lib/format/formatCount';
+import { formatList } from '@/lib/format/formatList';
+import { selectLedger } from '@/lib/store/selectors';
+
+export function DeleteDataRow(): ReactElement {
+  const { entries, accounts, goals } = useAppSelector(selectLedger);
+  const { confirmAction } = useDialogs();
+  const deleteAllData = useDeleteAllData();
+
+  async function confirmDeletion(): Promise<void> {
+    const recordCounts = Object.entries({
+      month: entries.length,
+      account: accounts.length,
+      goal: goals.length,
+    })
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => formatCount(count, noun));
+    const isConfirmed = await confirmAction({
+      icon: 'trash-outline',
+      title: 'Delete all data?',
+      message: `This deletes ${formatList([...recordCounts, 'your settings'])} from this phone for good. Backups you saved elsewhere stay.`,
+      confirmLabel: 'Delete all data',
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteAllData();
+  }
+
+  return (
+    <GroupedRow
+      icon="trash-outline"
+      title="Delete all data"
+      titleColor="danger"
+      trailing={null}
+      onPress={confirmDeletion}
+    />
+  );
+}
