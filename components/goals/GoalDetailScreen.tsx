@@ -4,11 +4,12 @@ import { closeScreen } from '@/components/ui/closeScreen';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SummaryText } from '@/components/ui/SummaryText';
-import { Surface } from '@/components/ui/Surface';
+import { Divider, Surface } from '@/components/ui/Surface';
 import { useAppSelector } from '@/hooks/useStore';
 import type { GoalSummary } from '@/lib/domain/summarizeGoal';
 import { selectCurrentMonth } from '@/lib/store/selectors';
 
+import { EstimateFigures } from './EstimateFigures';
 import { GoalChart } from './GoalChart';
 import { GoalDetails } from './GoalDetails';
 import { describeSavedAmount, describeTarget } from './goalLabels';
@@ -30,7 +31,7 @@ export function GoalDetailScreen(): ReactElement {
     closeScreen();
   }
 
-  const { goal, percentage } = summary;
+  const { goal, percentage, status } = summary;
   return (
     <StackScreen title={goal.name} action={<GoalMenuButton goal={goal} onDelete={handleDelete} />}>
       <SummaryText phrase={describeGoal(summary, currentMonth)} />
@@ -42,6 +43,12 @@ export function GoalDetailScreen(): ReactElement {
           percentage={percentage}
         />
         <GoalChart summary={summary} />
+        {status.kind === 'estimated' && (
+          <>
+            <Divider />
+            <EstimateFigures estimate={status} />
+          </>
+        )}
       </Surface>
       <GoalNextStep summary={summary} />
       <GoalDetails summary={summary} />

@@ -13,28 +13,19 @@ export function GoalDetails({ summary }: { summary: GoalSummary }): ReactElement
   const savingsRate = useAppSelector(selectSavingsRate);
   const { goal, savedAmount, status } = summary;
   const isActive = goal.state === 'active';
-  const isEstimated = status.kind === 'estimated';
   const isRedeemed = status.kind === 'redeemed';
   const footnote = getFootnote(summary);
   return (
     <>
       <SectionHeading title="Details" />
       <RowGroup>
-        {isEstimated && <DetailRow label="Estimated month" value={formatMonth(status.month)} />}
-        {isEstimated && <DetailRow label="Earliest" value={formatMonth(status.earliestMonth)} />}
-        {isEstimated && (
-          <DetailRow
-            label="Latest"
-            value={status.latestMonth ? formatMonth(status.latestMonth) : 'Not estimable'}
-          />
-        )}
+        <DetailRow label="Counting from" value={formatMonth(goal.startMonth)} />
         {isActive && (
           <DetailRow label="Still to save" value={{ amount: goal.target - savedAmount, isExact: true }} />
         )}
         {isActive && savingsRate && (
           <DetailRow label="Your savings rate" value={[{ amount: savingsRate.rate }, ' a month']} />
         )}
-        <DetailRow label="Counting from" value={formatMonth(goal.startMonth)} />
         {goal.reachedMonth !== null && (
           <DetailRow label="Reached in" value={formatMonth(goal.reachedMonth)} />
         )}
@@ -50,7 +41,7 @@ function getFootnote({ goal, status }: GoalSummary): string | null {
   if (status.kind === 'estimated') {
     const rangeNote = status.latestMonth
       ? 'Earliest and latest come from the likely range of your savings rate.'
-      : 'There is no latest month, because the likely range of your savings rate includes saving little or nothing.';
+      : 'The latest month is open, because the likely range of your savings rate includes saving little or nothing.';
     return `The estimate extends your past saving. It assumes no interest and no returns. ${rangeNote}`;
   }
   if (status.kind !== 'redeemed') return null;

@@ -73,13 +73,13 @@ export function RedemptionForm({ goal }: { goal: Goal }): ReactElement {
             <RowGroup>
               <ChoiceRow
                 title="It left my accounts"
-                subtitle="For a trip, a laptop or anything else not tracked here"
+                subtitle="Such as for a trip or a laptop"
                 isChecked={!field.value}
                 onPress={() => field.onChange(false)}
               />
               <ChoiceRow
                 title="Into something tracked here"
-                subtitle="Such as a house or a debt, so my net worth did not fall"
+                subtitle="Such as a house or paying off a debt"
                 isChecked={field.value}
                 onPress={() => field.onChange(true)}
               />

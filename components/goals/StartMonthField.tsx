@@ -19,7 +19,7 @@ export function StartMonthField({ control }: { control: GoalFormControl }): Reac
       <SectionHeading title="Start month" />
       <MonthField
         label="Start month"
-        caption="Saving counts from this month"
+        caption="First month that counts"
         month={field.value}
         maxMonth={addMonths(currentMonth, MAX_FUTURE_MONTH_COUNT)}
         onChange={field.onChange}

@@ -41,11 +41,7 @@ export function describeGoal(summary: GoalSummary, currentMonth: Month): Phrase 
     case 'reached':
       return ['You reached this goal in ', emphasizeText(formatRecentMonth(status.month, currentMonth)), '.'];
     case 'redeemed':
-      return [
-        'You put ',
-        { amount: status.amount },
-        ` into this goal, counted in ${formatRecentMonth(status.month, currentMonth)}.`,
-      ];
+      return ['You spent ', { amount: status.amount }, ' on this goal.'];
     case 'estimated':
       return [
         describeSaving(summary, currentMonth),
@@ -60,7 +56,9 @@ export function describeGoal(summary: GoalSummary, currentMonth: Month): Phrase 
 
 function describeSaving({ goal, savedAmount }: GoalSummary, currentMonth: Month): Phrase {
   const startMonthName = formatRecentMonth(goal.startMonth, currentMonth);
-  if (goal.startMonth > currentMonth) return ['Counting starts in ', emphasizeText(startMonthName)];
+  if (goal.startMonth >= currentMonth && savedAmount === 0) {
+    return ['Counting starts in ', emphasizeText(startMonthName)];
+  }
   if (savedAmount < 0) return ['Your savings are ', describeChange(savedAmount), ` since ${startMonthName}`];
   return ['You have saved ', { amount: savedAmount }, ` since ${startMonthName}`];
 }

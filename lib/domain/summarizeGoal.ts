@@ -6,7 +6,7 @@ import type { Cents, Goal, Month } from './schema';
 
 export type NotEstimableReason = 'noRate' | 'rateNotPositive' | 'tooDistant';
 
-type GoalEstimate = {
+export type GoalEstimate = {
   kind: 'estimated';
   month: Month;
   /** The months up to `month` that are neither past nor entered. */
