@@ -22,9 +22,11 @@ export function ScaledAmount({ phrase, variant = 'mainAmount', color }: ScaledAm
   const [width, setWidth] = useState(useCardWidth());
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const characterCount = formatPhrase(phrase, useFormatter()).length;
-  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const { fontSize, lineHeight, letterSpacing = 0 } = TEXT_VARIANTS[variant];
+  const fittedScale = Math.min(fontScale, width / (characterCount * fontSize * CHARACTER_WIDTH_RATIO));
   const scaledStyle = {
-    fontSize: Math.min(fontSize * fontScale, width / (characterCount * CHARACTER_WIDTH_RATIO)),
+    fontSize: fontSize * fittedScale,
+    letterSpacing: letterSpacing * fittedScale,
     lineHeight: lineHeight * fontScale,
   };
   return (
