@@ -38,7 +38,7 @@ module.exports = {
       displayName: 'node',
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
-      testMatch: ['<rootDir>/**/*.test.ts', '!<rootDir>/lib/native/**'],
+      testMatch: ['<rootDir>/**/*.test.ts', '!**/lib/native/**'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/common.ts'],
     },
     createPlatformProject('ios'),
