@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });
