@@ -15,6 +15,7 @@ import { joinPhrases } from '@/lib/format/phrase';
 import { listEntryMarks } from './listEntryMarks';
 import { openEntry } from './openEntry';
 import { RemovalSwipeable } from './RemovalSwipeable';
+import { useHasMonthBadge } from './useHasMonthBadge';
 import { useRemoveMonth } from './useRemoveMonth';
 
 /** A longer mark takes the full width below the row instead of the narrow column beside the amounts. */
@@ -23,6 +24,7 @@ const MAX_SUBTITLE_LENGTH = 22;
 export const EntryRow = memo(function EntryRow({ item }: { item: EntryItem }): ReactElement {
   const { month, stat } = item;
   const { showMenu } = useDialogs();
+  const hasBadge = useHasMonthBadge();
   const removeMonth = useRemoveMonth(month);
 
   async function openMenu(): Promise<void> {
@@ -49,7 +51,7 @@ export const EntryRow = memo(function EntryRow({ item }: { item: EntryItem }): R
   return (
     <RemovalSwipeable onRemove={removeMonth}>
       <GroupedRow
-        leading={<MonthBadge month={month} />}
+        leading={hasBadge && <MonthBadge month={month} />}
         title={formatMonthName(month)}
         subtitle={subtitleMark?.text}
         subtitleColor={subtitleMark?.color}
@@ -79,7 +81,7 @@ export const EntryRow = memo(function EntryRow({ item }: { item: EntryItem }): R
           accessible={false}
           tabIndex={-1}
           onPress={() => openEntry(month)}
-          style={styles.footer}
+          style={[styles.footer, hasBadge && styles.badgeIndent]}
         >
           {footerMarks.map(({ text, color }, index) => (
             <AppText key={index} variant="secondary" color={color}>
@@ -95,6 +97,6 @@ export const EntryRow = memo(function EntryRow({ item }: { item: EntryItem }): R
 const styles = StyleSheet.create({
   // Offsets the invisible part of the button's touch target.
   menuButton: { marginStart: -SPACING.sm, marginEnd: -14 },
-  // Continues the title column of the row.
-  footer: { marginTop: -10, paddingStart: 66, paddingEnd: 14, paddingBottom: SPACING.md },
+  footer: { marginTop: -10, paddingHorizontal: 14, paddingBottom: SPACING.md },
+  badgeIndent: { marginStart: 52 },
 });

@@ -9,12 +9,14 @@ import { formatMonth, formatMonthName, formatShortMonth } from '@/lib/format/for
 import type { Phrase } from '@/lib/format/phrase';
 
 import { openEntry } from './openEntry';
+import { useHasMonthBadge } from './useHasMonthBadge';
 
 export function GapRow({ item }: { item: GapItem }): ReactElement {
   const { month, monthCount } = item;
+  const hasBadge = useHasMonthBadge();
   return (
     <GroupedRow
-      leading={<MonthBadge month={month} isGap />}
+      leading={hasBadge && <MonthBadge month={month} isGap />}
       title={describePeriod(item)}
       titleColor="textMuted"
       subtitle={monthCount === 1 ? 'No entry' : `No entry for ${monthCount} months`}

@@ -27,7 +27,7 @@ export function FitDetails({ savingsRate }: { savingsRate: SavingsRate }): React
       </RowGroup>
       {!incomePercentage && (
         <Footnote
-          phrase={`With take-home pay in ${MIN_INCOME_COUNT} months, you also see your rate as a share of it.`}
+          phrase={`Enter take-home pay for ${MIN_INCOME_COUNT} months to see your rate as a share of it.`}
         />
       )}
     </>
