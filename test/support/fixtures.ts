@@ -13,3 +13,5 @@ export const BACKUP_FIXTURE = {
   text: readFixture('backup-v1.json'),
   code: readFixture('backup-v1.code.txt').trim(),
 };
+
+export const STATE_FIXTURE = JSON.parse(readFixture('state-v1.json'));
