@@ -18,7 +18,10 @@ export function RestoreScreen(): ReactElement {
 
   async function restoreState(backup: StoredState): Promise<void> {
     const state = { ...backup, settings: { ...backup.settings, lockMode: settings.lockMode } };
-    if (await saveChange(saveStoredState(state), 'Backup restored')) router.dismissTo('/');
+    if (!(await saveChange(saveStoredState(state), 'Backup restored'))) return;
+    // `dismissTo` pops one navigator only. This screen is in the root stack, and Settings in a nested one.
+    if (router.canGoBack()) router.back();
+    router.dismissTo('/');
   }
 
   return (
