@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -47,14 +48,18 @@ export function AccountForm({ account, isNew }: { account: Account; isNew: boole
     if (await saveChange(saveLedger(updateLedger), 'Account saved')) leaveForm();
   }
 
+  const submitForm = handleSubmit(isNew ? addAccount : updateAccount, revealErrors);
   return (
     <FormScreen
       title={isNew ? 'New account' : 'Edit account'}
-      footer={
-        <ActionButton label="Save account" onPress={handleSubmit(isNew ? addAccount : updateAccount)} />
-      }
+      footer={<ActionButton label="Save account" onPress={submitForm} />}
     >
       <AccountFormFields account={account} control={control} hasEntries={hasEntries} />
     </FormScreen>
   );
+}
+
+/** The keyboard would cover the errors of the fields below the name. */
+function revealErrors(errors: FieldErrors<AccountFields>): void {
+  if (!errors.name) Keyboard.dismiss();
 }

@@ -48,7 +48,7 @@ export function ArchiveForm({ account, lastAmount }: { account: Account; lastAmo
       <StepIntro
         icon="archive-outline"
         title="From which month?"
-        message={`${account.name} stops counting from this month. Earlier months stay as they are, and you can reopen it at any time.`}
+        message={`${account.name} stops counting from the month you choose. Earlier months stay as they are, and you can reopen it at any time.`}
       />
       <MonthField
         label="Archive from"

@@ -9,6 +9,7 @@ import { useColors } from '@/hooks/useColors';
 import type { AccountKind } from '@/lib/domain/schema';
 import type { KindShare } from '@/lib/domain/summarizeAccounts';
 import { formatPercentage } from '@/lib/format/formatPercentage';
+import type { Phrase } from '@/lib/format/phrase';
 
 const BAR_HEIGHT = 10;
 
@@ -38,11 +39,17 @@ export function KindShareCard({ shares }: { shares: KindShare[] }): ReactElement
         variant="figure"
         figures={shares.map(({ kind, percentage }) => ({
           ...LEGEND[kind],
-          value: [formatPercentage(percentage), { text: '', spoken: ' of what you have' }],
+          value: describeShare(percentage),
         }))}
       />
     </Surface>
   );
+}
+
+function describeShare(percentage: number): Phrase {
+  const share =
+    percentage < 0.5 ? [{ text: '<', spoken: 'under ' }, formatPercentage(1)] : formatPercentage(percentage);
+  return [share, { text: '', spoken: ' of what you have' }];
 }
 
 const styles = StyleSheet.create({

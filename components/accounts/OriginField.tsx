@@ -25,14 +25,14 @@ export function OriginField({ isPreexisting, error, onChange }: OriginFieldProps
       <View role="radiogroup" aria-label={LABEL}>
         <RowGroup>
           <ChoiceRow
-            title="I already had it"
-            subtitle={`It was ${hasTotal ? 'outside your total' : 'not tracked here'}, so its first balance is not saving`}
+            title={hasTotal ? 'I already had it, outside my total' : 'I already had it'}
+            subtitle="Its first balance does not count as saving"
             isChecked={isPreexisting === true}
             onPress={() => onChange(true)}
           />
           <ChoiceRow
             title={hasTotal ? 'It is new, or was in my total' : 'It is new'}
-            subtitle="Opened with money you track here, or a new loan"
+            subtitle="Opened with tracked money, or a new loan"
             isChecked={isPreexisting === false}
             onPress={() => onChange(false)}
           />

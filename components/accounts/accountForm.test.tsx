@@ -43,7 +43,7 @@ describe('adding', () => {
     await typeText('Name', 'Pension');
     await pressButton('Save account');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^Choose whether you already had this account/);
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose whether you had it or it is new.');
   });
 
   test('stores an onboarding account before the first entry', async () => {
@@ -136,7 +136,7 @@ describe('editing', () => {
   test('names the paid-in amounts that a change of kind removes', async () => {
     await saveKind('investment', 'Savings');
 
-    expect(screen.getByText(/This removes its 1 paid-in amount for good/)).toBeVisible();
+    expect(screen.getByText(/This removes 1 paid-in amount for good/)).toBeVisible();
   });
 
   test('records past changes as paid in on request', async () => {

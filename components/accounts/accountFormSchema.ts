@@ -23,13 +23,10 @@ export function createAccountFormSchema(
       if (invalidMonths.length === 0) return;
       const status = account.kind === 'credit_card' ? 'in credit' : 'overdrawn';
       context.addIssue(
-        `This account was ${status} in ${formatList(invalidMonths.map(formatMonth))}, and this kind cannot be. Edit that in History first, or keep its kind.`,
+        `This kind cannot go below zero, but the account was ${status} in ${formatList(invalidMonths.map(formatMonth))}. Change that in History first, or keep its kind.`,
       );
     }),
     includeFromMonth: monthSchema.nullable(),
-    isPreexisting: z
-      .boolean()
-      .nullable()
-      .pipe(z.boolean('Choose whether you already had this account or it is new.')),
+    isPreexisting: z.boolean().nullable().pipe(z.boolean('Choose whether you had it or it is new.')),
   });
 }

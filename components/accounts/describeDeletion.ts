@@ -1,6 +1,7 @@
 import { listStoredBalances } from '@/lib/domain/calculateAccountHistory';
 import { hasOnlyAccount } from '@/lib/domain/deleteAccount';
 import type { Account, MonthEntry } from '@/lib/domain/schema';
+import { formatCount } from '@/lib/format/formatCount';
 import { formatList } from '@/lib/format/formatList';
 import { formatMonth } from '@/lib/format/formatMonth';
 
@@ -19,5 +20,5 @@ export function describeDeletion(account: Account, entries: MonthEntry[]): strin
     .filter((entry) => hasOnlyAccount(entry, account.id))
     .map(({ month }) => formatMonth(month));
   if (emptiedMonthNames.length === 0) return message;
-  return `${message} With no other balance, ${formatList(emptiedMonthNames)} will leave History too, along with any pay and notes.`;
+  return `${message} It also removes ${formatCount(emptiedMonthNames.length, 'month')} with no other balance, including pay and notes: ${formatList(emptiedMonthNames)}.`;
 }

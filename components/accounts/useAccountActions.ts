@@ -67,6 +67,7 @@ export function useAccountActions(account: Account): AccountActions {
       case 'edit':
         return router.navigate({ pathname: '/account-form', params });
       case 'convert':
+        // The conversion may delete the total, so this screen must not stay below it.
         return router.replace('/convert');
       case 'archive':
         return router.navigate({ pathname: '/archive-account', params });

@@ -51,7 +51,7 @@ function describeConsequences(change: KindChange, kind: AccountKind): Phrase {
     [
       change.isSideChanged && sideText,
       change.removedPaidInCount > 0 &&
-        `This removes its ${formatCount(change.removedPaidInCount, 'paid-in amount')} for good.`,
+        `This removes ${formatCount(change.removedPaidInCount, 'paid-in amount')} for good.`,
       change.marketValueChange === 'removed' &&
         'Every change of its balance will count in your savings rate.',
     ],

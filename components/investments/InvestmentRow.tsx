@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import type { IconName } from '@/components/ui/Icon';
 import type { InvestmentStat } from '@/lib/domain/calculateInvestmentHistory';
-import { joinPhrases } from '@/lib/format/phrase';
 
 import { describePaidIn } from './describePortfolio';
 
@@ -12,18 +11,14 @@ type InvestmentRowProps = {
   title: string;
   /** Undefined until there is a balance. */
   stat: InvestmentStat | undefined;
-  isArchived?: boolean;
   onPress: () => void;
 };
 
-export function InvestmentRow({ stat, isArchived, ...rowProps }: InvestmentRowProps): ReactElement {
+export function InvestmentRow({ stat, ...rowProps }: InvestmentRowProps): ReactElement {
   return (
     <GroupedRow
       {...rowProps}
-      subtitle={joinPhrases(
-        [isArchived && 'Archived', stat ? describePaidIn(stat.paidIn) : 'No balance yet'],
-        ' · ',
-      )}
+      subtitle={stat ? describePaidIn(stat.paidIn) : 'No balance yet'}
       value={stat && { amount: stat.marketEffect, isExact: true, isSigned: true }}
       detail={stat && 'price effect'}
     />

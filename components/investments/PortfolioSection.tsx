@@ -49,12 +49,12 @@ export function PortfolioSection({ portfolio }: { portfolio: Portfolio }): React
 
 function PortfolioAccountRow({ account }: { account: Account }): ReactElement {
   const history = useAppSelector((state) => selectInvestmentHistory(state, account));
+  const isArchived = account.archivedFromMonth !== null;
   return (
     <InvestmentRow
-      icon={ACCOUNT_KINDS[account.kind].icon}
-      title={account.name}
+      icon={isArchived ? 'archive-outline' : ACCOUNT_KINDS[account.kind].icon}
+      title={isArchived ? `${account.name} · archived` : account.name}
       stat={history.at(-1)}
-      isArchived={account.archivedFromMonth !== null}
       onPress={() => router.navigate({ pathname: '/account/[id]', params: { id: account.id } })}
     />
   );
