@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ERASE_CONFIRMATION, STORAGE_ERROR } from '@/components/root/eraseTexts';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useDialogs } from '@/components/ui/useDialogs';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -29,16 +30,8 @@ export function ForgottenPinButton({ onReset, onErase }: ForgottenPinButtonProps
   }
 
   async function eraseData(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      icon: 'trash-outline',
-      title: 'Erase all data?',
-      message: 'Every account, month and goal on this phone is deleted for good.',
-      confirmLabel: 'Erase all data',
-      isDestructive: true,
-    });
-    if (isConfirmed && !(await onErase())) {
-      showToast('Your phone’s storage is not responding. Close the app and try again.', 'error');
-    }
+    const isConfirmed = await confirmAction(ERASE_CONFIRMATION);
+    if (isConfirmed && !(await onErase())) showToast(STORAGE_ERROR, 'error');
   }
 
   async function showOptions(): Promise<void> {

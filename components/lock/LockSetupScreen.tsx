@@ -6,13 +6,13 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useDeleteAllData } from '@/hooks/useDeleteAllData';
 import { useSaveChange } from '@/hooks/useSaveChange';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import type { Settings } from '@/lib/domain/schema';
 import { isFulfilled } from '@/lib/isFulfilled';
 import { NO_ATTEMPTS, writeAttempts } from '@/lib/lock/pinAttempts';
 import { changePin, createPin, type PinSetup } from '@/lib/lock/pinSecrets';
-import { saveSettings } from '@/lib/store/saveThunks';
+import { flushChanges, saveSettings } from '@/lib/store/saveThunks';
 import { selectSettings } from '@/lib/store/selectors';
 
 import { CurrentPinForm } from './CurrentPinForm';
@@ -28,6 +28,7 @@ type Step = { name: 'verifyPin' | 'options' | 'changePin' } | { name: 'createPin
 export function LockSetupScreen(): ReactElement {
   const adapters = useAdapters();
   const { lockMode } = useAppSelector(selectSettings);
+  const dispatch = useAppDispatch();
   const saveChange = useSaveChange();
   const deleteAllData = useDeleteAllData();
   const showToast = useToast();
@@ -47,6 +48,10 @@ export function LockSetupScreen(): ReactElement {
   }
 
   async function turnOnLock(nextMode: LockMode, setup: PinSetup): Promise<void> {
+    // After a failed erase, storage still holds locked data, which a new PIN must not open.
+    if ((await dispatch(flushChanges())) !== 'saved') {
+      return showToast('The lock stays off until your latest changes are saved.', 'error');
+    }
     if (!(await isFulfilled(createPin(adapters, setup)))) return reportFailure();
     await saveMode(nextMode, 'Lock turned on');
   }

@@ -84,8 +84,8 @@ export function PinForm({
         <ActionButton
           label={isDelayed ? `Wait ${formatCount(remainingSeconds, 'second')}` : submitLabel}
           variant={isDelayed ? 'secondary' : 'primary'}
-          isDisabled={pin.length < MIN_PIN_LENGTH}
-          isBusy={isBusy}
+          isDisabled={!isDelayed && pin.length < MIN_PIN_LENGTH}
+          isBusy={isBusy || isDelayed}
           onPress={submitPin}
         />
         {footer}

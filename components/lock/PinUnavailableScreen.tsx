@@ -26,7 +26,7 @@ export function PinUnavailableScreen({
   const [retryCount, setRetryCount] = useState(0);
 
   async function confirmReset(): Promise<boolean> {
-    if (await biometrics.hasDevicePasscode()) return authenticateOwner();
+    if (await biometrics.hasDevicePasscode().catch(() => true)) return authenticateOwner();
     return confirmAction({
       icon: 'keypad-outline',
       title: 'Replace your PIN?',
@@ -61,9 +61,7 @@ export function PinUnavailableScreen({
       title="Your PIN cannot be checked"
       message="Your phone’s secure storage did not respond. Your data is still here."
     >
-      {retryCount > 0 && (
-        <InlineMessage key={retryCount} phrase="It still does not respond. You can set a new PIN instead." />
-      )}
+      {retryCount > 0 && <InlineMessage key={retryCount} phrase="It still does not respond." />}
       <ActionButton label="Try again" onPress={retryRead} />
       {retryCount > 0 && <ActionButton label="Set a new PIN" variant="secondary" onPress={startReset} />}
     </MessageScreen>

@@ -35,7 +35,7 @@ export function ResetChoiceScreen({ submitLabel, onSubmit, onBack }: ResetChoice
       <StepIntro
         icon="help-buoy-outline"
         title="If you forget your PIN"
-        message="Tallymoon has no account, so nobody can send you a new one. Choose your way back in."
+        message="Tallymoon has no account, so nobody can send you a new one."
       />
       <RowGroup>
         {hasPasscode !== false && (

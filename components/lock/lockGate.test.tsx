@@ -83,6 +83,15 @@ describe('content under the lock', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
   });
 
+  test('opens at a deep link that arrived before the first unlock', async () => {
+    await renderLockedApp();
+
+    await act(async () => router.navigate('/settings'));
+    await unlockApp();
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+
   test('stays hidden when a deep link arrives', async () => {
     await suspendApp(await renderUnlockedApp(), 60);
 

@@ -2,9 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_PIN } from '@/dev/fakes/createPinStore';
 import { createLedger } from '@/dev/ledgers/createLedger';
+import { completeOnboarding } from '@/test/support/completeOnboarding';
 import {
   createLockAdapters,
+  eraseFromLockScreen,
   expectHome,
+  expectLocked,
   renderLockedApp,
   submitNewPin,
   submitPin,
@@ -111,6 +114,21 @@ describe('turning the lock on', () => {
     await turnOnLock();
 
     expect(readStoredState(adapters).settings.lockMode).toBe('off');
+  });
+
+  test('does not give a new PIN to data whose erasure could not be stored', async () => {
+    const adapters = await renderLockedApp();
+    adapters.storage.isWriteFailing = true;
+    await eraseFromLockScreen();
+    await completeOnboarding();
+    await pressButton('Settings');
+    await pressButton('Lock, Off');
+
+    await turnOnLock();
+    await restartApp(adapters);
+    await submitPin(NEW_PIN);
+
+    expectLocked();
   });
 });
 

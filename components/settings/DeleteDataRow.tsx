@@ -24,7 +24,7 @@ export function DeleteDataRow(): ReactElement {
     const isConfirmed = await confirmAction({
       icon: 'trash-outline',
       title: 'Delete all data?',
-      message: `This deletes ${formatList([...recordCounts, 'your settings'])} from this phone for good. Backups you saved elsewhere stay.`,
+      message: `This deletes ${formatList([...recordCounts, 'your settings'])} from this phone for good.`,
       confirmLabel: 'Delete all data',
       isDestructive: true,
     });

@@ -50,7 +50,7 @@ export function ReminderRow(): ReactElement {
         subtitle={
           status?.nextDate && !isBlocked
             ? `Next on ${formatCalendarDay(toCalendarDay(status.nextDate))}, around ${REMINDER_HOUR}:00`
-            : 'Once, on your reference day'
+            : 'On your reference day'
         }
         isOn={reminderOn && !isBlocked}
         onChange={switchReminder}

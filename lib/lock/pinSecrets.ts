@@ -1,6 +1,5 @@
-import { decode, encode } from 'base64-arraybuffer';
-
 import type { Adapters, CryptoAdapter, SecureStoreAdapter } from '@/lib/adapters';
+import { decodeBase64, encodeBase64 } from '@/lib/base64';
 
 import { SECURE_KEYS } from './secureKeys';
 
@@ -16,8 +15,7 @@ export type PinSetup = { pin: string; isPasscodeResetAllowed: boolean };
 type PinAdapters = Pick<Adapters, 'secureStore' | 'crypto'>;
 
 async function hashPin(crypto: CryptoAdapter, pin: string, salt: string): Promise<string> {
-  const hash = await crypto.deriveKey(pin, new Uint8Array(decode(salt)), ITERATION_COUNT);
-  return encode(hash.slice().buffer);
+  return encodeBase64(await crypto.deriveKey(pin, decodeBase64(salt), ITERATION_COUNT));
 }
 
 async function readSecrets(secureStore: SecureStoreAdapter): Promise<{ salt: string; hash: string } | null> {
@@ -48,7 +46,7 @@ export async function verifyPin({ secureStore, crypto }: PinAdapters, pin: strin
 
 /** Replaces all secrets. The hash is deleted first and written last, so it never pairs with another salt. */
 export async function createPin({ secureStore, crypto }: PinAdapters, setup: PinSetup): Promise<void> {
-  const salt = encode((await crypto.getRandomBytes(SALT_BYTE_COUNT)).slice().buffer);
+  const salt = encodeBase64(await crypto.getRandomBytes(SALT_BYTE_COUNT));
   const hash = await hashPin(crypto, setup.pin, salt);
   await deletePinSecrets(secureStore);
   await writePasscodeReset(secureStore, setup.isPasscodeResetAllowed);
