@@ -25,7 +25,8 @@ export function GoalGrid({ summaries, header, footer, onAdd }: GoalGridProps): R
     ...summaries.filter(({ goal }) => goal.state === 'active'),
     ...summaries.filter(({ goal }) => goal.state === 'reached'),
   ];
-  const { columnCount, tileWidth } = useTileLayout(tileSummaries);
+  const { columnCount, tileWidth, rowWidth } = useTileLayout(tileSummaries);
+  const isLastRowFull = tileSummaries.length % columnCount === 0;
   return (
     <FlatList<GridItem>
       // FlatList cannot change `numColumns` while it is mounted.
@@ -43,7 +44,7 @@ export function GoalGrid({ summaries, header, footer, onAdd }: GoalGridProps): R
       ListFooterComponent={<View style={[screenStyles.blocks, styles.footer]}>{footer}</View>}
       renderItem={({ item }) =>
         item === 'newGoal' ? (
-          <NewGoalTile width={tileWidth} onPress={onAdd} />
+          <NewGoalTile width={isLastRowFull ? rowWidth : tileWidth} onPress={onAdd} />
         ) : (
           <GoalTile summary={item} width={tileWidth} />
         )

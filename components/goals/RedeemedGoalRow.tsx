@@ -17,6 +17,7 @@ export function RedeemedGoalRow({ goal }: { goal: RedeemedGoal }): ReactElement 
       title={goal.name}
       subtitle={`${isUpcoming ? 'Counts' : pastVerb} in ${formatMonth(goal.redeemedMonth)}`}
       value={{ amount: goal.redeemedAmount, isExact: true }}
+      trailing={null}
       onPress={() => openGoal(goal.id)}
     />
   );

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { View, type Text } from 'react-native';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -35,7 +35,7 @@ export function RedemptionMonthField({
     field: { ref, value: month, onChange },
     fieldState: { error },
   } = useController({ control, name: 'month' });
-  const headingRef = useRef<View>(null);
+  const headingRef = useRef<Text>(null);
   useImperativeHandle(ref, () => ({
     focus: () => headingRef.current && screenReader.focusElement(headingRef.current),
   }));
@@ -44,9 +44,8 @@ export function RedemptionMonthField({
   const question = isCurrentMonthEntered ? 'Do your balances show it yet?' : 'When do your balances show it?';
   return (
     <>
-      <View ref={headingRef} accessible>
-        <SectionHeading title={question} />
-      </View>
+      <SectionHeading ref={headingRef} title={question} />
+      {error?.message !== undefined && <InlineMessage phrase={error.message} />}
       {isCurrentMonthEntered && (
         <View role="radiogroup" aria-label={question}>
           <RowGroup>
@@ -65,7 +64,6 @@ export function RedemptionMonthField({
           </RowGroup>
         </View>
       )}
-      {error?.message !== undefined && <InlineMessage phrase={error.message} />}
       {month !== null && (
         <MonthField
           label="First month that shows it"

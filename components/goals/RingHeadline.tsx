@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PhraseText } from '@/components/ui/PhraseText';
@@ -7,9 +7,13 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { ScaledAmount } from '@/components/ui/ScaledAmount';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { CHARACTER_WIDTH_RATIO, TEXT_VARIANTS } from '@/constants/typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatPercentage } from '@/lib/format/formatPercentage';
-import { speakPhrase, type Phrase } from '@/lib/format/phrase';
+import { formatPhrase, speakPhrase, type Phrase } from '@/lib/format/phrase';
+
+/** The ring moves above the text if it would leave each character of the amount less than this width. */
+const MIN_CHARACTER_WIDTH = TEXT_VARIANTS.inputAmount.fontSize * CHARACTER_WIDTH_RATIO;
 
 type RingHeadlineProps = {
   label: string;
@@ -22,11 +26,14 @@ type RingHeadlineProps = {
 
 /** The main amount of a summary card, beside a ring with its share of a whole. */
 export function RingHeadline({ label, value, detail, percentage, color }: RingHeadlineProps): ReactElement {
+  const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
+  const minTextWidth = formatPhrase(value, formatter).length * MIN_CHARACTER_WIDTH * fontScale;
   const share = formatPercentage(percentage);
-  const spokenText = speakPhrase([label, ': ', value, ' ', detail, ', ', share], useFormatter());
+  const spokenText = speakPhrase([label, ': ', value, ' ', detail, ', ', share], formatter);
   return (
     <View accessible aria-label={spokenText} style={styles.row}>
-      <View style={styles.textColumn}>
+      <View style={[styles.textColumn, { flexBasis: minTextWidth }]}>
         <AppText variant="secondary" color="textMuted">
           {label}
         </AppText>
@@ -41,6 +48,6 @@ export function RingHeadline({ label, value, detail, percentage, color }: RingHe
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  textColumn: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', gap: SPACING.md },
+  textColumn: { flexGrow: 1, flexShrink: 1 },
 });

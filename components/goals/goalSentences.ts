@@ -35,32 +35,32 @@ export function describeNextGoal(nextSummary: GoalSummary | undefined, currentMo
 }
 
 /** Returns the sentence that opens a goal's screen. */
-export function describeGoal(summary: GoalSummary, currentMonth: Month): Phrase {
-  const { status } = summary;
-  switch (status.kind) {
-    case 'reached':
-      return ['You reached this goal in ', emphasizeText(formatRecentMonth(status.month, currentMonth)), '.'];
-    case 'redeemed':
-      return ['You spent ', { amount: status.amount }, ' on this goal.'];
-    case 'estimated':
-      return [
-        describeSaving(summary, currentMonth),
-        ', with about ',
-        emphasizeText(formatCount(status.remainingMonthCount, 'month')),
-        ' to go.',
-      ];
-    default:
-      return [describeSaving(summary, currentMonth), '.'];
+export function describeGoal({ goal, savedAmount, status }: GoalSummary, currentMonth: Month): Phrase {
+  if (status.kind === 'redeemed') return ['You spent ', { amount: status.amount }, ' on this goal.'];
+  if (status.kind === 'reached') {
+    return ['You reached this goal in ', emphasizeText(formatRecentMonth(status.month, currentMonth)), '.'];
   }
-}
 
-function describeSaving({ goal, savedAmount }: GoalSummary, currentMonth: Month): Phrase {
   const startMonthName = formatRecentMonth(goal.startMonth, currentMonth);
   if (goal.startMonth >= currentMonth && savedAmount === 0) {
-    return ['Counting starts in ', emphasizeText(startMonthName)];
+    const opening = `This goal starts in ${startMonthName}`;
+    if (status.kind !== 'estimated') return [opening, '.'];
+    return [opening, ', and you reach it around ', emphasizeText(formatMonth(status.month)), '.'];
   }
-  if (savedAmount < 0) return ['Your savings are ', describeChange(savedAmount), ` since ${startMonthName}`];
-  return ['You have saved ', { amount: savedAmount }, ` since ${startMonthName}`];
+
+  const opening = [
+    savedAmount < 0
+      ? ['Your savings are ', describeChange(savedAmount)]
+      : ['You have saved ', { amount: savedAmount }],
+    ` since ${startMonthName}`,
+  ];
+  if (status.kind !== 'estimated') return [opening, '.'];
+  return [
+    opening,
+    ', with about ',
+    emphasizeText(formatCount(status.remainingMonthCount, 'month')),
+    ' to go.',
+  ];
 }
 
 export function describeRedemptions({ savedTotal, redeemedTotal }: RedemptionSummary): Phrase {
