@@ -8,7 +8,8 @@ import { ScreenFrame, screenStyles, useContentStyle } from '@/components/ui/Scre
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SummaryText } from '@/components/ui/SummaryText';
 import { useAppSelector } from '@/hooks/useStore';
-import { findActiveTotal } from '@/lib/domain/account';
+import { findActiveTotal, isLiability } from '@/lib/domain/account';
+import type { Account } from '@/lib/domain/schema';
 import { selectAccountsOverview } from '@/lib/store/accountSelectors';
 import { selectAccounts } from '@/lib/store/selectors';
 
@@ -28,10 +29,9 @@ export function AccountsScreen(): ReactElement {
   const [isReordering, setIsReordering] = useState(false);
 
   const hasActiveTotal = findActiveTotal(accounts) !== undefined;
-  const activeCount = accounts.filter((account) => account.archivedFromMonth === null).length;
   const actions = (
     <>
-      {(activeCount > 1 || isReordering) && (
+      {(canReorderAccounts(accounts) || isReordering) && (
         <IconButton
           icon={isReordering ? 'checkmark' : 'swap-vertical'}
           color={isReordering ? 'accent' : 'text'}
@@ -48,10 +48,17 @@ export function AccountsScreen(): ReactElement {
         <TabHeader title="Accounts" actions={actions} />
         <SummaryText phrase={describeAccounts(overview, hasActiveTotal)} />
         {!hasActiveTotal && overview.kindShares.length > 0 && <KindShareCard shares={overview.kindShares} />}
-        {isReordering && <Footnote phrase="Use the arrows, or hold an account and drag it." />}
+        {isReordering && <Footnote phrase="Use the arrows, or hold and drag a row." />}
         <AccountSections summaries={overview.summaries} isReordering={isReordering} scrollRef={scrollRef} />
         <AccountsPrompt />
       </Animated.ScrollView>
     </ScreenFrame>
   );
+}
+
+/** Accounts move only among the active assets or among the active liabilities. */
+function canReorderAccounts(accounts: Account[]): boolean {
+  const activeAccounts = accounts.filter((account) => account.archivedFromMonth === null);
+  const liabilityCount = activeAccounts.filter((account) => isLiability(account.kind)).length;
+  return liabilityCount > 1 || activeAccounts.length - liabilityCount > 1;
 }

@@ -18,7 +18,7 @@ const LEGEND: Record<AccountKind, { label: string; dotColor: ColorName }> = {
   savings: { label: 'Savings', dotColor: 'accent' },
   investment: { label: 'Invested', dotColor: 'marketEffect' },
   property: { label: 'Property', dotColor: 'redeemedSpend' },
-  credit_card: { label: 'Card credit', dotColor: 'textMuted' },
+  credit_card: { label: 'Cards', dotColor: 'textMuted' },
   debt: { label: 'Debt', dotColor: 'textMuted' },
   total: { label: 'Total', dotColor: 'textMuted' },
 };

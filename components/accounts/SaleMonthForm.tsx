@@ -44,7 +44,7 @@ export function SaleMonthForm({ account, lastBalance }: SaleMonthFormProps): Rea
       />
       <MonthField
         label="Month of the sale"
-        caption="First month that shows the sale"
+        caption="First month that shows it"
         month={month}
         minMonth={lastBalance.month}
         maxMonth={currentMonth}
