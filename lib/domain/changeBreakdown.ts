@@ -6,7 +6,7 @@ import type { Cents } from './schema';
 
 const PART_NAMES = ['saving', 'marketEffect', 'goalEffect', 'openingBalance'] as const;
 
-export type ChangePartName = (typeof PART_NAMES)[number];
+type ChangePartName = (typeof PART_NAMES)[number];
 
 /** A change in net worth and the parts that sum to it. `goalEffect` is the negated redeemed spending. */
 export type ChangeBreakdown = Record<'change' | ChangePartName, Cents>;
