@@ -4,12 +4,14 @@ import type { Menu } from '@/components/ui/MenuSheet';
 import { useDialogs } from '@/components/ui/useDialogs';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useShareFile } from '@/hooks/useShareFile';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
+import type { ExportFormat } from '@/lib/csv/exportFormat';
 import { formatBalanceCsv, formatSpreadsheetCsv } from '@/lib/csv/formatCsv';
 import { selectLedger } from '@/lib/store/selectors';
 
-const FORMAT_MENU: Menu<'balances' | 'months'> = {
+const FORMAT_MENU: Menu<ExportFormat> = {
   title: 'Export CSV',
   items: [
     {
@@ -29,7 +31,8 @@ const FORMAT_MENU: Menu<'balances' | 'months'> = {
 
 /** Returns a function that asks for the format and opens the share sheet with the file. */
 export function useCsvExport(): () => Promise<void> {
-  const { files, clock } = useAdapters();
+  const { clock } = useAdapters();
+  const shareFile = useShareFile();
   const { showMenu } = useDialogs();
   const { decimalSeparator } = useFormatter();
   const showToast = useToast();
@@ -46,10 +49,6 @@ export function useCsvExport(): () => Promise<void> {
     const name = `tallymoon-${format}-${lightFormat(clock.getNow(), 'yyyy-MM-dd')}.csv`;
     const text =
       format === 'balances' ? formatBalanceCsv(ledger) : formatSpreadsheetCsv(ledger, decimalSeparator);
-    try {
-      await files.shareFile({ name, mimeType: 'text/csv', text });
-    } catch {
-      showToast('The file couldn’t be shared. Check your phone’s free space and try again.', 'error');
-    }
+    await shareFile({ name, mimeType: 'text/csv', text });
   };
 }
