@@ -1,0 +1,75 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { closeScreen } from '@/components/ui/closeScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useAppSelector } from '@/hooks/useStore';
+import { createImportPlan } from '@/lib/csv/merge/createImportPlan';
+import { createImportPreview } from '@/lib/csv/merge/createImportPreview';
+import type { SeriesChoice } from '@/lib/csv/merge/importPlan';
+import { findActiveTotal } from '@/lib/domain/account';
+import { selectLedger } from '@/lib/store/selectors';
+
+import { BoundQuestions } from './BoundQuestions';
+import { DoneStep } from './DoneStep';
+import { MonthSection } from './MonthSection';
+import { PaidInQuestions } from './PaidInQuestions';
+import { PreviewSummary } from './PreviewSummary';
+import { SeriesList } from './SeriesList';
+import { TotalQuestion } from './TotalQuestion';
+import { useImportActions } from './useImportActions';
+import { usePaidInForm } from './usePaidInForm';
+import type { NamedFile } from './usePickBalanceFile';
+
+export function PreviewStep({ fileName, file, onBack }: NamedFile & { onBack: () => void }): ReactElement {
+  // The preview and the undo both refer to the ledger as it was before the import.
+  const [ledger] = useState(useAppSelector(selectLedger));
+  const [initialPlan] = useState(() => createImportPlan(file, ledger));
+  const [plan, setPlan] = useState(initialPlan);
+  const { recordSource, isImported, saveImport, undoImport } = useImportActions(ledger);
+  const preview = useMemo(
+    () => createImportPreview(ledger, plan, recordSource),
+    [ledger, plan, recordSource],
+  );
+  const isTotalOnly = findActiveTotal(preview.mergedLedger.accounts) !== undefined;
+  const paidInForm = usePaidInForm(plan, isTotalOnly, saveImport);
+  const isUpToDate = !preview.hasChanges && !paidInForm.isDirty && preview.problem === null;
+  const hasAnswers = plan !== initialPlan || paidInForm.isDirty;
+  const { confirmDiscard } = useDiscardGuard(!isImported && !isUpToDate && hasAnswers);
+
+  function updateChoice(newChoice: SeriesChoice): void {
+    const choices = plan.choices.map((choice) => (choice.series === newChoice.series ? newChoice : choice));
+    setPlan({ ...plan, choices });
+  }
+
+  async function goBack(): Promise<void> {
+    if (await confirmDiscard()) onBack();
+  }
+
+  if (isImported) return <DoneStep months={preview.months} onUndo={undoImport} />;
+
+  const footer = isUpToDate ? (
+    <ActionButton label="Done" onPress={closeScreen} />
+  ) : (
+    <>
+      {preview.problem !== null && <InlineMessage phrase={preview.problem} />}
+      <ActionButton label="Import" isDisabled={preview.problem !== null} onPress={paidInForm.submitPlan} />
+    </>
+  );
+  return (
+    <FormScreen title="Check your import" dismissal="back" onDismiss={goBack} footer={footer}>
+      <PreviewSummary fileName={fileName} plan={plan} preview={preview} />
+      <TotalQuestion
+        ledger={ledger}
+        plan={plan}
+        onChange={(keepsTotal) => setPlan({ ...plan, keepsTotal })}
+      />
+      <BoundQuestions ledger={ledger} plan={plan} onChange={updateChoice} />
+      <PaidInQuestions form={paidInForm} />
+      <SeriesList ledger={ledger} plan={plan} onChange={updateChoice} />
+      <MonthSection months={preview.months} omissions={file.omissions} />
+    </FormScreen>
+  );
+}
