@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAdapters } from '@/hooks/useAdapters';
-import { formatCount } from '@/lib/format/formatCount';
-import { DELAY_SECONDS, MAX_FAILURE_COUNT } from '@/lib/lock/pinAttempts';
+import { MAX_FAILURE_COUNT } from '@/lib/lock/pinAttempts';
 
 import { PinForm, type PinFormProps } from './PinForm';
 import { usePinAttempts } from './usePinAttempts';
@@ -43,7 +42,7 @@ export function CurrentPinForm({
 
 /** The text is constant during a delay, because screen readers announce each change. */
 function describeFailures(failureCount: number, remainingSeconds: number): string | undefined {
-  if (remainingSeconds > 0) return `Wrong PIN. The keypad pauses for ${DELAY_SECONDS} seconds.`;
+  if (remainingSeconds > 0) return `Wrong PIN ${MAX_FAILURE_COUNT} times. Please wait.`;
   if (failureCount === 0) return undefined;
-  return `Wrong PIN. ${formatCount(MAX_FAILURE_COUNT - failureCount, 'attempt')} left before a pause.`;
+  return `Wrong PIN (${failureCount} of ${MAX_FAILURE_COUNT}). Try again.`;
 }

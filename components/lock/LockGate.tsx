@@ -45,7 +45,7 @@ export function LockGate({ lockMode, onErase, children }: LockGateProps): ReactE
   }
 
   function handleBack(): void {
-    // Android can destroy an activity that Back leaves, which would discard the drafts under the lock.
+    // Android can destroy the activity on `exitApp`, which would discard the drafts under the lock.
     if (!isContentMounted) BackHandler.exitApp();
   }
 

@@ -38,7 +38,7 @@ export function NewPinScreen({ submitLabel, onSubmit, onCancel }: NewPinScreenPr
           key="choose"
           title="Choose a PIN"
           hint={`Use ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits.`}
-          error={hasMismatch ? 'The two PINs did not match. Start again.' : undefined}
+          error={hasMismatch ? 'The two PINs differ. Start again.' : undefined}
           submitLabel="Continue"
           onSubmit={setFirstPin}
         />

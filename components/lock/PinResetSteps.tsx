@@ -10,7 +10,7 @@ import { PinSetupSteps } from './PinSetupSteps';
 
 type PinResetStepsProps = { hasSecrets: boolean; onDone: () => void; onCancel: () => void };
 
-/** Replaces the PIN from the lock screen. The user has already confirmed, so a failed write still lets them in. */
+/** Replaces the PIN from the lock screen. The user has already confirmed, so a failed write still unlocks. */
 export function PinResetSteps({ hasSecrets, onDone, onCancel }: PinResetStepsProps): ReactElement {
   const adapters = useAdapters();
   const { confirmAction } = useDialogs();

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
 
 import { createLedger } from '@/dev/ledgers/createLedger';
 import { STATE_KEY } from '@/lib/store/stateStorage';
+import { describePlatform } from '@/test/support/describePlatform';
 import {
   advanceClock,
   createLockAdapters,
@@ -128,7 +129,7 @@ describe('content under the lock', () => {
     expect(adapters.screenReader.announceText).not.toHaveBeenCalled();
   });
 
-  test('loses the keyboard', async () => {
+  test('has its keyboard dismissed', async () => {
     const adapters = await renderUnlockedApp();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
@@ -157,39 +158,37 @@ describe('content under the lock', () => {
   });
 });
 
-if (Platform.OS === 'android') {
-  describe('Android Back', () => {
-    test('does not navigate under the lock', async () => {
-      await suspendApp(await renderUnlockedApp('/settings'), 60);
+describePlatform('android', () => {
+  test('Back does not navigate under the lock', async () => {
+    await suspendApp(await renderUnlockedApp('/settings'), 60);
 
-      await pressAndroidBack();
-      await unlockApp();
+    await pressAndroidBack();
+    await unlockApp();
 
-      expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
-    });
-
-    test('does not close a dialog that opened under the lock', async () => {
-      const adapters = await renderUnlockedApp('/entry');
-      await typeText('Checking balance', '5100');
-      await suspendApp(adapters, 60);
-      await act(async () => router.back());
-
-      await pressAndroidBack();
-      await unlockApp();
-
-      expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
-    });
-
-    test('leaves the app before the first unlock', async () => {
-      const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
-      await renderLockedApp();
-
-      await pressAndroidBack();
-
-      expect(exitApp).toHaveBeenCalledTimes(1);
-    });
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
   });
-}
+
+  test('Back does not close a dialog that opened under the lock', async () => {
+    const adapters = await renderUnlockedApp('/entry');
+    await typeText('Checking balance', '5100');
+    await suspendApp(adapters, 60);
+    await act(async () => router.back());
+
+    await pressAndroidBack();
+    await unlockApp();
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
+  });
+
+  test('Back exits the app before the first unlock', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    await renderLockedApp();
+
+    await pressAndroidBack();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+});
 
 describe('app switcher', () => {
   test.each(['inactive', 'background'] as const)('covers the content in the %s state', async (status) => {

@@ -56,7 +56,7 @@ describe('PIN', () => {
 
     await submitPin(WRONG_PIN);
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Wrong PIN. 4 attempts left before a pause.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Wrong PIN (1 of 5). Try again.');
   });
 
   test('is stored as a failure before it is checked', async () => {
@@ -76,7 +76,7 @@ describe('PIN', () => {
 
     await submitPin(WRONG_PIN);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/4 attempts left/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/1 of 5/);
   });
 
   test('unlocks while the secure store cannot write', async () => {

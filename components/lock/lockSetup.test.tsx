@@ -95,7 +95,7 @@ describe('turning the lock on', () => {
     await submitPin('2580', 'Continue');
     await submitPin('2581', 'Continue');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('The two PINs did not match. Start again.');
+    expect(screen.getByRole('alert')).toHaveTextContent('The two PINs differ. Start again.');
   });
 
   test('requires a choice about the passcode reset', async () => {

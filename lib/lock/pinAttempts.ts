@@ -6,9 +6,8 @@ import { parseJson } from '@/lib/parseJson';
 import { SECURE_KEYS } from './secureKeys';
 
 export const MAX_FAILURE_COUNT = 5;
-export const DELAY_SECONDS = 30;
 
-const DELAY_MS = DELAY_SECONDS * 1000;
+const DELAY_MS = 30_000;
 
 const attemptsSchema = z.object({
   /** Wrong PINs since the last unlock or delay. */
