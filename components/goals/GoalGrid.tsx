@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { screenStyles, useContentStyle } from '@/components/ui/ScreenFrame';
 import type { GoalSummary } from '@/lib/domain/summarizeGoal';
 
-import { GoalTile, NewGoalTile } from './GoalTile';
+import { GoalSummaryTile, NewGoalTile } from './GoalSummaryTile';
 import { TILE_GAP, useTileLayout } from './useTileLayout';
 
 /** Enough rows to fill the tallest phone. */
@@ -46,7 +46,7 @@ export function GoalGrid({ summaries, header, footer, onAdd }: GoalGridProps): R
         item === 'newGoal' ? (
           <NewGoalTile width={isLastRowFull ? rowWidth : tileWidth} onPress={onAdd} />
         ) : (
-          <GoalTile summary={item} width={tileWidth} />
+          <GoalSummaryTile summary={item} width={tileWidth} />
         )
       }
     />

@@ -19,9 +19,12 @@ import { GoalRing } from './GoalRing';
 import { openGoal } from './goalRoutes';
 import { TILE_PADDING } from './useTileLayout';
 
-type GoalTileProps = { summary: GoalSummary; width: number };
+type GoalSummaryTileProps = { summary: GoalSummary; width: number };
 
-export const GoalTile = memo(function GoalTile({ summary, width }: GoalTileProps): ReactElement {
+export const GoalSummaryTile = memo(function GoalSummaryTile({
+  summary,
+  width,
+}: GoalSummaryTileProps): ReactElement {
   const colors = useColors();
   const formatter = useFormatter();
   const isReached = summary.goal.state === 'reached';
