@@ -9,8 +9,8 @@ import { useColors } from '@/hooks/useColors';
 import { GROUP_COUNT, GROUP_LENGTH, splitCode } from '@/lib/backup/recoveryCode';
 
 const FONT_SIZE = 20;
-/** The width of the widest group, WWWW, as a multiple of the font size. */
-const GROUP_WIDTH_RATIO = 4.6;
+/** The width that the widest group, WWWW, needs, as a multiple of the font size. */
+const GROUP_WIDTH_RATIO = 5;
 const LARGE_FONT_SCALE = 1.3;
 
 type CodeGridProps = {

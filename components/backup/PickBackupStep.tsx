@@ -23,7 +23,7 @@ export function PickBackupStep({ error, onPick, onClose }: PickBackupStepProps):
     <FlowStep
       flow="restore"
       icon="refresh-outline"
-      title="Choose your backup file"
+      title="Choose your backup"
       message="You see what it holds before anything on this phone changes."
       dismissal="close"
       onDismiss={onClose}

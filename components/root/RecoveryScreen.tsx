@@ -9,6 +9,7 @@ import { useToast } from '@/hooks/useToast';
 import { INITIAL_STATE, type StoredState } from '@/lib/domain/storedState';
 import type { LoadFailure } from '@/lib/store/stateStorage';
 
+import { ERASE_CONFIRMATION, STORAGE_ERROR } from './eraseTexts';
 import { MessageScreen } from './MessageScreen';
 import type { RecoveryActions } from './useStartup';
 
@@ -36,20 +37,11 @@ export function RecoveryScreen({
   }
 
   async function replaceData(state: StoredState): Promise<void> {
-    if (!(await overwriteState(state))) {
-      showToast('Your phone’s storage is not responding. Close the app and try again.', 'error');
-    }
+    if (!(await overwriteState(state))) showToast(STORAGE_ERROR, 'error');
   }
 
   async function eraseData(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      icon: 'trash-outline',
-      title: 'Erase all data?',
-      message: 'Every account, month and goal on this phone is deleted for good.',
-      confirmLabel: 'Erase all data',
-      isDestructive: true,
-    });
-    if (isConfirmed) await replaceData(INITIAL_STATE);
+    if (await confirmAction(ERASE_CONFIRMATION)) await replaceData(INITIAL_STATE);
   }
 
   async function shareStoredText(text: string): Promise<void> {

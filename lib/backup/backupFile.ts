@@ -1,6 +1,6 @@
-import { decode, encode } from 'base64-arraybuffer';
 import * as z from 'zod';
 
+import { decodeBase64, encodeBase64 } from '@/lib/base64';
 import { parseJson } from '@/lib/parseJson';
 import type { Result } from '@/lib/result';
 
@@ -10,8 +10,8 @@ export const ITERATION_COUNT = 200_000;
 export const SALT_BYTE_COUNT = 16;
 export const NONCE_BYTE_COUNT = 12;
 
-// `decode` accepts any text, so the schema validates it first.
-const bytesSchema = z.base64().transform((text): Uint8Array => new Uint8Array(decode(text)));
+// `decodeBase64` accepts any text, so the schema validates it first.
+const bytesSchema = z.base64().transform(decodeBase64);
 
 const backupFileSchema = z.object({
   version: z.literal(BACKUP_VERSION),
@@ -29,7 +29,7 @@ export type BackupFileError = 'spreadsheet' | 'notBackup' | 'malformed' | 'newer
 
 export function serializeBackupFile({ salt, nonce, ciphertext, ...header }: BackupFile): string {
   return JSON.stringify(
-    { ...header, salt: encodeBytes(salt), nonce: encodeBytes(nonce), ciphertext: encodeBytes(ciphertext) },
+    { ...header, salt: encodeBase64(salt), nonce: encodeBase64(nonce), ciphertext: encodeBase64(ciphertext) },
     null,
     2,
   );
@@ -44,9 +44,4 @@ export function parseBackupFile(fileName: string, bytes: Uint8Array): Result<Bac
   if (newerVersionSchema.safeParse(json).success) return { ok: false, error: 'newerVersion' };
   if (text.trimStart().startsWith('{')) return { ok: false, error: 'malformed' };
   return { ok: false, error: /\.csv$/i.test(fileName) ? 'spreadsheet' : 'notBackup' };
-}
-
-/** Copies `bytes` first, because `encode` reads the whole buffer behind a view. */
-function encodeBytes(bytes: Uint8Array): string {
-  return encode(new Uint8Array(bytes).buffer);
 }
