@@ -29,12 +29,8 @@ const SIGN_LABELS: Partial<Record<AmountKind, string>> = {
 const CHIP_WIDTH = 58;
 const TYPO_DEBOUNCE_MS = 1200;
 
-type AmountRowProps = {
-  title: string;
-  kind: AmountKind;
-  month: Month;
-  /** The amount of another month, shown as a hint and offered for repeating. */
-  reference?: DatedAmount | null;
+/** A `Controller`'s `field` with its error. */
+export type AmountInputProps = {
   value: AmountInput;
   error?: string;
   onChange: (value: AmountInput) => void;
@@ -42,6 +38,14 @@ type AmountRowProps = {
   /** Moves to the next field. */
   onSubmit?: () => void;
   ref: Ref<FieldHandle>;
+};
+
+type AmountRowProps = AmountInputProps & {
+  title: string;
+  kind: AmountKind;
+  month: Month;
+  /** The amount of another month, shown as a hint and offered for repeating. */
+  reference?: DatedAmount | null;
   children?: ReactNode;
 };
 

@@ -1,5 +1,5 @@
 import { groups } from 'd3-array';
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, useDeferredValue, type ReactElement } from 'react';
 import { Controller, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,8 @@ import { isBlank } from './amountInput';
 import { AmountRow } from './AmountRow';
 import type { EntryFormApi, EntryValues } from './entrySchema';
 
+const INITIAL_ROW_COUNT = 8;
+
 type FieldName = FieldPath<EntryValues>;
 type EntryFieldsProps = Pick<EntryFormApi, 'control' | 'getValues' | 'setFocus'> & {
   entryContext: EntryContext;
@@ -29,7 +31,9 @@ export const EntryFields = memo(function EntryFields({
   entryContext,
 }: EntryFieldsProps): ReactElement {
   const { month, accounts, nearestIncome } = entryContext;
-  const sections = groups(accounts, getSectionTitle);
+  // The form opens with the rows that fill the screen; React renders the others in the background.
+  const rowCount = useDeferredValue(accounts.length, Math.min(accounts.length, INITIAL_ROW_COUNT));
+  const sections = groups(accounts.slice(0, rowCount), getSectionTitle);
 
   function listFieldNames(context: AccountContext, index: number): FieldName[] {
     const path = `accounts.${index}` as const;

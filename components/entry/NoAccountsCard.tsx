@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useAddAccount } from '@/components/accounts/useAddAccount';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { useAppSelector } from '@/hooks/useStore';
-import { findActiveTotal } from '@/lib/domain/account';
 import type { Month } from '@/lib/domain/schema';
 import { formatMonth } from '@/lib/format/formatMonth';
 import { selectAccounts } from '@/lib/store/selectors';
 
 /** Replaces the fields if no account is active in `month`. */
 export function NoAccountsCard({ month }: { month: Month }): ReactElement {
-  const accounts = useAppSelector(selectAccounts);
-  const hasAccounts = accounts.length > 0;
+  const hasAccounts = useAppSelector(selectAccounts).length > 0;
+  const addAccount = useAddAccount();
   return (
     <EmptyState
       illustration={<IconBadge icon="wallet-outline" isLarge />}
@@ -24,10 +24,7 @@ export function NoAccountsCard({ month }: { month: Month }): ReactElement {
           : 'Each month you record one balance for each account.'
       }
     >
-      <ActionButton
-        label="Add an account"
-        onPress={() => router.navigate(findActiveTotal(accounts) ? '/convert' : '/account-form')}
-      />
+      <ActionButton label="Add an account" onPress={addAccount} />
       {hasAccounts && (
         <ActionButton
           label="Go to Accounts"

@@ -1,27 +1,24 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AmountField } from '@/components/ui/AmountField';
 import { ChipButton } from '@/components/ui/ChipButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import type { FieldHandle } from '@/components/ui/useFieldHandle';
 import { SPACING } from '@/constants/layout';
 import { useFormatter } from '@/hooks/useFormatter';
 
-import { hasNegativeSign, toggleSign, type AmountInput } from './amountInput';
+import { hasNegativeSign, toggleSign } from './amountInput';
+import type { AmountInputProps } from './AmountRow';
 
-type PaidInFieldProps = {
+/** The field moves below the control if it would leave the control less than this width. */
+const MIN_CONTROL_WIDTH = 116;
+
+type PaidInFieldProps = AmountInputProps & {
   accountName: string;
   /** The time that the amount covers, such as `since August`. */
   period: string;
   /** Distinguishes the input's accessible name from that of another field of the same account. */
   labelSuffix?: string;
-  value: AmountInput;
-  error?: string;
-  onChange: (value: AmountInput) => void;
-  onBlur: () => void;
-  onSubmit: () => void;
-  ref: Ref<FieldHandle>;
 };
 
 /** An amount with a control that switches between paid in and withdrawn. */
@@ -37,12 +34,13 @@ export function PaidInField({
   ref,
 }: PaidInFieldProps): ReactElement {
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const isWithdrawn = hasNegativeSign(value, 'paidIn', formatter.decimalSeparator);
   const direction = isWithdrawn ? 'Withdrawn' : 'Paid in';
   return (
     <>
       <View style={styles.line}>
-        <View style={styles.control}>
+        <View style={[styles.control, { flexBasis: MIN_CONTROL_WIDTH * fontScale }]}>
           <ChipButton
             icon="swap-vertical"
             text={`${direction} ${period}`}
@@ -72,7 +70,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
   },
   control: { maxWidth: '100%', flexGrow: 1, alignItems: 'flex-start' },
 });

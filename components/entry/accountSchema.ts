@@ -89,7 +89,11 @@ export function createAccountSchema(context: AccountContext, formatter: AmountFo
       return {
         accountId,
         balance: amount === null ? null : { amount, paidIn: netPaidIn },
-        paidInUpdate: correction && { accountId, month: correction.month, paidIn: nextPaidIn },
+        paidInUpdate: correction && {
+          accountId,
+          month: correction.month,
+          balance: { amount: correction.amount, paidIn: nextPaidIn },
+        },
       };
     });
 }

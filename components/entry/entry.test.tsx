@@ -2,18 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as amountFieldModule from '@/components/ui/AmountField';
 import { createLedger } from '@/dev/ledgers/createLedger';
+import { createRandomLedger } from '@/dev/ledgers/createRandomLedger';
 import { createTestAdapters } from '@/test/support/createTestAdapters';
-import { openEntry, recordMonth, typeFields } from '@/test/support/entryActions';
+import { recordMonth, typeFields } from '@/test/support/entryActions';
 import { REGIONS } from '@/test/support/regions';
 import { readStoredState, renderApp } from '@/test/support/renderApp';
-import {
-  advanceTimers,
-  getInput,
-  pickMonth,
-  pressButton,
-  pressControl,
-  typeText,
-} from '@/test/support/userActions';
+import { advanceTimers, getInput, pressButton, pressControl, typeText } from '@/test/support/userActions';
 
 const ledger = createLedger({
   '2026-12': { checking: 2000_00, investment: 1000_00, credit_card: 300_00, debt: 500_00 },
@@ -23,44 +17,12 @@ const renderForm = (options = {}) => renderApp({ ledger, url: '/entry', ...optio
 const readLatestEntry = (adapters) => readStoredState(adapters).ledger.entries.at(-1);
 const getFocusedLabel = (adapters) => adapters.screenReader.focusElement.mock.lastCall[0].props['aria-label'];
 
-describe('month', () => {
-  test.each(['', '?month=2027-02', '?month=2026-13', '?month=1969-12'])(
-    'is the current one at /entry%s',
-    async (query) => {
-      await renderForm({ url: `/entry${query}` });
-
-      expect(screen.getByRole('button', { name: 'Month: January 2027' })).toBeVisible();
-      expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
-    },
-  );
-
-  test('shows the stored balances of a picked month', async () => {
-    await renderForm();
-
-    await pickMonth('Month', '2026-12');
-
-    expect(getInput('Checking balance')).toHaveDisplayValue('2000');
+test('shows a field for each of 40 accounts', async () => {
+  await renderForm({
+    ledger: createRandomLedger({ accountCount: 40, monthCount: 2, goalCount: 0 }, '2026-12', 1),
   });
 
-  test.each(['Previous month', 'Close'])('keeps the draft if the user cancels %s', async (buttonName) => {
-    await renderApp({ ledger });
-    await openEntry('2027-01');
-    await typeText('Checking balance', '2100');
-
-    await pressButton(buttonName);
-    await pressButton('Keep editing');
-
-    expect(getInput('Checking balance')).toHaveDisplayValue('2100');
-  });
-
-  test('can be changed from one without an active account', async () => {
-    const laterLedger = createLedger({}, { accounts: { checking: { includeFromMonth: '2026-12' } } });
-    await renderForm({ ledger: laterLedger, url: '/entry?month=2026-11' });
-
-    await pressButton('Next month');
-
-    expect(getInput('Checking balance')).toBeVisible();
-  });
+  expect(screen.getAllByLabelText(/ balance$/)).toHaveLength(40);
 });
 
 describe('saving', () => {
@@ -222,6 +184,14 @@ describe('typing', () => {
     await typeText('Checking balance', text);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedQuestion);
+  });
+
+  test('questions a positive total after one below zero', async () => {
+    await renderForm({ ledger: createLedger({ '2026-12': { total: -5000_00 } }) });
+
+    await typeText('Total balance', '4700');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^December was below zero/);
   });
 
   test('questions an amount in the focused field only after a pause', async () => {

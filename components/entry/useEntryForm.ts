@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
@@ -13,6 +13,8 @@ import { selectLedger } from '@/lib/store/selectors';
 
 import { createEntrySchema, createEntryValues, type EntryFormApi, type ParsedEntry } from './entrySchema';
 import { useSaveEntry } from './useSaveEntry';
+
+const FIRST_FIELD_NAME = 'accounts.0.balance';
 
 type EntryFormState = {
   form: EntryFormApi;
@@ -36,6 +38,10 @@ export function useEntryForm(initialMonth: Month, saleAccountId?: string): Entry
   const form = useForm({ resolver, mode: 'onTouched', defaultValues: createEntryValues(context, formatter) });
   const { confirmDiscard, leaveForm } = useDiscardGuard(form.formState.isDirty);
 
+  useEffect(() => {
+    if (savedMonthCount > 0) form.setFocus(FIRST_FIELD_NAME);
+  }, [form, savedMonthCount]);
+
   function openMonth(currentLedger: Ledger, month: Month): void {
     const nextContext = getEntryContext(currentLedger, month, saleAccountId);
     setContext(nextContext);
@@ -51,7 +57,7 @@ export function useEntryForm(initialMonth: Month, saleAccountId?: string): Entry
       if (Object.keys(fields.balances).length === 0) {
         haptics.playHaptic('error');
         form.setError('root', { message: 'Enter at least one balance.' });
-        form.setFocus('accounts.0.balance');
+        form.setFocus(FIRST_FIELD_NAME);
         return;
       }
       const id = context.storedEntry?.id ?? crypto.createId();

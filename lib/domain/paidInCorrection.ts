@@ -1,15 +1,17 @@
 import { hasMarketValue } from './account';
 import { addMonths } from './month';
-import type { Account, Cents, Month, MonthEntry } from './schema';
+import type { Account, Balance, Cents, Month, MonthEntry } from './schema';
 
 /** The `paidIn` of an account's next balance, whose period changes when a balance before it is added or cleared. */
 export type PaidInCorrection = {
   month: Month;
+  amount: Cents;
+  /** The month since which `paidIn` counts after the change. */
   startMonth: Month;
   storedStartMonth: Month;
   storedPaidIn: Cents | null;
   /** The balance that is cleared; null if one is added. */
-  clearedBalance: { paidIn: Cents | null } | null;
+  clearedBalance: Balance | null;
 };
 
 /** Returns the month since which a `paidIn` in `month` counts: that of the previous balance, or else entry. */
@@ -25,19 +27,19 @@ export function findPaidInCorrection(
   { id, kind }: Account,
   month: Month,
 ): PaidInCorrection | null {
-  const nextEntry =
-    hasMarketValue(kind) && entries.find((entry) => entry.month > month && entry.balances[id]);
-  if (!nextEntry) return null;
+  const nextEntry = entries.find((entry) => entry.month > month && entry.balances[id]);
+  const nextBalance = nextEntry?.balances[id];
+  if (!nextBalance || !hasMarketValue(kind)) return null;
 
   const clearedBalance = entries.find((entry) => entry.month === month)?.balances[id] ?? null;
   // What was paid in before the first entry is in no month's saving, so it must not move into a later one.
   if (clearedBalance && entries[0]?.month === month) return null;
 
-  const storedPaidIn = nextEntry.balances[id]?.paidIn ?? null;
+  const { amount, paidIn: storedPaidIn } = nextBalance;
   const storedStartMonth = getPaidInStartMonth(entries, id, nextEntry.month);
   const startMonth = clearedBalance ? getPaidInStartMonth(entries, id, month) : month;
   if (startMonth === storedStartMonth && storedPaidIn !== null) return null;
-  return { month: nextEntry.month, startMonth, storedStartMonth, storedPaidIn, clearedBalance };
+  return { month: nextEntry.month, amount, startMonth, storedStartMonth, storedPaidIn, clearedBalance };
 }
 
 /** Returns true if a stored deposit or withdrawal must now also cover months of which nothing is known. */

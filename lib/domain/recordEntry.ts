@@ -1,7 +1,8 @@
+import { setAccountBalances } from './accountUpdates';
 import { addMonths } from './month';
-import type { Cents, Ledger, Month, MonthEntry } from './schema';
+import type { Balance, Ledger, Month, MonthEntry } from './schema';
 
-export type PaidInUpdate = { accountId: string; month: Month; paidIn: Cents | null };
+export type PaidInUpdate = { accountId: string; month: Month; balance: Balance };
 
 export type EntryChange = {
   entry: MonthEntry;
@@ -17,17 +18,13 @@ export function recordEntry(
   { entry, paidInUpdates = [], saleAccountId }: EntryChange,
 ): Ledger {
   const earlierEntries = ledger.entries.filter(({ month }) => month < entry.month);
-  const laterEntries = ledger.entries
-    .filter(({ month }) => month > entry.month)
-    .map((laterEntry) => paidInUpdates.reduce(applyPaidInUpdate, laterEntry));
+  const laterEntries = ledger.entries.filter(({ month }) => month > entry.month);
   const accounts = ledger.accounts.map((account) =>
     account.id === saleAccountId ? { ...account, archivedFromMonth: addMonths(entry.month, 1) } : account,
   );
-  return { ...ledger, accounts, entries: [...earlierEntries, entry, ...laterEntries] };
-}
-
-function applyPaidInUpdate(entry: MonthEntry, { accountId, month, paidIn }: PaidInUpdate): MonthEntry {
-  const balance = entry.balances[accountId];
-  if (entry.month !== month || !balance) return entry;
-  return { ...entry, balances: { ...entry.balances, [accountId]: { ...balance, paidIn } } };
+  let updatedLedger = { ...ledger, accounts, entries: [...earlierEntries, entry, ...laterEntries] };
+  for (const { accountId, month, balance } of paidInUpdates) {
+    updatedLedger = setAccountBalances(updatedLedger, accountId, { [month]: balance });
+  }
+  return updatedLedger;
 }
