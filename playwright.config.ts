@@ -28,6 +28,7 @@ export default defineConfig({
   webServer: previewUrl ? undefined : { command: SERVE_COMMAND, url: EXPORT_URL },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'benchmark', testDir: 'bench', testMatch: 'screens.ts', timeout: 0 },
     { name: 'accessibility', testDir: 'e2e/states', use: { contextOptions: { reducedMotion: 'reduce' } } },
     ...VIEWPORTS.flatMap((viewport) =>
       COLOR_SCHEMES.map((colorScheme) => ({
