@@ -92,7 +92,7 @@ export type HapticsAdapter = {
   playHaptic(kind: HapticKind): void;
 };
 
-export type ClockAdapter = {
+type ClockAdapter = {
   getNow(): Date;
 };
 

@@ -7,8 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { findActiveTotal, getNextSortOrder } from '@/lib/domain/account';
 import { getDefaultIncludeMonth } from '@/lib/domain/accountBounds';
 import type { Account } from '@/lib/domain/schema';
-import { selectSuggestedMonth } from '@/lib/store/accountSelectors';
-import { selectLedger } from '@/lib/store/selectors';
+import { selectLedger, selectSuggestedMonth } from '@/lib/store/selectors';
 
 import { AccountForm } from './AccountForm';
 import { useRouteAccount } from './useRouteAccount';

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { describePaidIn } from '@/components/investments/describePortfolio';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { MonthBadge } from '@/components/ui/IconBadge';
@@ -16,7 +16,7 @@ export function AccountMonthRow({ stat }: { stat: AccountStat }): ReactElement {
       leading={<MonthBadge month={month} />}
       title={formatMonth(month)}
       subtitle={paidIn === null ? undefined : describePaidIn(paidIn)}
-      onPress={() => router.navigate({ pathname: '/entry', params: { month } })}
+      onPress={() => openEntry(month)}
       {...getBalanceProps(stat)}
     />
   );

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -39,5 +39,5 @@ export function AccountsPrompt(): ReactElement | null {
     );
   }
   if (entries.length > 0) return null;
-  return <ActionButton label="Record your first month" onPress={() => router.navigate('/entry')} />;
+  return <ActionButton label="Record your first month" onPress={() => openEntry()} />;
 }

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -25,7 +25,7 @@ export function NoBalanceCard({ account }: { account: Account }): ReactElement {
         <ActionButton
           label={`Record ${formatMonthName(month)}`}
           icon="add"
-          onPress={() => router.navigate({ pathname: '/entry', params: { month } })}
+          onPress={() => openEntry(month)}
         />
       )}
     </EmptyState>

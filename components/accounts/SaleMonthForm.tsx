@@ -12,8 +12,7 @@ import type { AccountStat } from '@/lib/domain/calculateAccountHistory';
 import { addMonths, getLaterMonth } from '@/lib/domain/month';
 import type { Account } from '@/lib/domain/schema';
 import { formatMonth } from '@/lib/format/formatMonth';
-import { selectSuggestedMonth } from '@/lib/store/accountSelectors';
-import { selectCurrentMonth } from '@/lib/store/selectors';
+import { selectCurrentMonth, selectSuggestedMonth } from '@/lib/store/selectors';
 
 type SaleMonthFormProps = { account: Account; lastBalance: AccountStat };
 

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatMonthName } from '@/lib/format/formatMonth';
@@ -9,10 +9,6 @@ import { selectCurrentMonth } from '@/lib/store/selectors';
 export function RecordCurrentMonthButton(): ReactElement {
   const month = useAppSelector(selectCurrentMonth);
   return (
-    <ActionButton
-      label={`Record ${formatMonthName(month)}`}
-      icon="add"
-      onPress={() => router.navigate({ pathname: '/entry', params: { month } })}
-    />
+    <ActionButton label={`Record ${formatMonthName(month)}`} icon="add" onPress={() => openEntry(month)} />
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { AppText } from '@/components/ui/AppText';
 import { getChangeColor } from '@/components/ui/getChangeColor';
 import { GroupedRow } from '@/components/ui/GroupedRow';
@@ -13,7 +14,6 @@ import { formatMonth, formatMonthName } from '@/lib/format/formatMonth';
 import { joinPhrases } from '@/lib/format/phrase';
 
 import { listEntryMarks } from './listEntryMarks';
-import { openEntry } from './openEntry';
 import { RemovalSwipeable } from './RemovalSwipeable';
 import { useHasMonthBadge } from './useHasMonthBadge';
 import { useRemoveMonth } from './useRemoveMonth';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { Chip } from '@/components/ui/ChipButton';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { MonthBadge } from '@/components/ui/IconBadge';
@@ -8,7 +9,6 @@ import { addMonths, getYear } from '@/lib/domain/month';
 import { formatMonth, formatMonthName, formatShortMonth } from '@/lib/format/formatMonth';
 import type { Phrase } from '@/lib/format/phrase';
 
-import { openEntry } from './openEntry';
 import { useHasMonthBadge } from './useHasMonthBadge';
 
 export function GapRow({ item }: { item: GapItem }): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -18,7 +19,6 @@ import { emphasizeText, type Phrase } from '@/lib/format/phrase';
 import { selectCurrentMonth, selectLedger } from '@/lib/store/selectors';
 
 import { HistoryList } from './HistoryList';
-import { openEntry } from './openEntry';
 
 export function HistoryScreen(): ReactElement {
   const { entries } = useAppSelector(selectLedger);

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useColors } from '@/hooks/useColors';
@@ -13,7 +13,7 @@ export function FirstMonthCard(): ReactElement {
       title="It starts with one number"
       message="Enter what you have today. Each month adds a point to your chart."
     >
-      <ActionButton label="Record your first month" onPress={() => router.navigate('/entry')} />
+      <ActionButton label="Record your first month" onPress={() => openEntry()} />
     </EmptyState>
   );
 }

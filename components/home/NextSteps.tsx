@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { SetGoalRow } from '@/components/goals/SetGoalRow';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -27,9 +28,7 @@ export function NextSteps(): ReactElement | null {
             icon="calendar-outline"
             title="Add earlier months"
             subtitle="From your bank statements"
-            onPress={() =>
-              router.navigate({ pathname: '/entry', params: { month: addMonths(firstEntry.month, -1) } })
-            }
+            onPress={() => openEntry(addMonths(firstEntry.month, -1))}
           />
         )}
         <GroupedRow

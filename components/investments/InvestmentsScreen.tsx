@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAddAccount } from '@/components/accounts/useAddAccount';
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -58,7 +58,7 @@ function EmptyInvestmentsScreen(): ReactElement {
         message="Record a fund, a pension or a home to see what you paid in apart from what prices did."
       >
         {hasAccount ? (
-          <ActionButton label="Record balances" onPress={() => router.navigate('/entry')} />
+          <ActionButton label="Record balances" onPress={() => openEntry()} />
         ) : (
           <ActionButton label="Add an account" icon="add" onPress={addAccount} />
         )}

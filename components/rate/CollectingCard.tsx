@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { openEntry } from '@/components/history/openEntry';
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Surface } from '@/components/ui/Surface';
 import { useAppSelector } from '@/hooks/useStore';

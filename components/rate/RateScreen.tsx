@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openEntry } from '@/components/entry/openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -34,7 +34,7 @@ export function RateScreen(): ReactElement {
           title="Nothing to calculate yet"
           message="Start with this month. Earlier months from your bank statements count too."
         >
-          <ActionButton label="Record your first month" onPress={() => router.navigate('/entry')} />
+          <ActionButton label="Record your first month" onPress={() => openEntry()} />
         </EmptyState>
       </StackScreen>
     );

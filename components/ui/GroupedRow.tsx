@@ -49,7 +49,7 @@ export function GroupedRow({
   icon,
   onPress,
   leading = icon && <IconBadge icon={icon} color={titleColor} />,
-  trailing = onPress && <Chevron />,
+  trailing = onPress && <Icon name="chevron-forward" size={16} color="textMuted" />,
   control,
   ...accessibilityProps
 }: GroupedRowProps): ReactElement {
@@ -102,10 +102,6 @@ export function GroupedRow({
       {control}
     </View>
   );
-}
-
-export function Chevron(): ReactElement {
-  return <Icon name="chevron-forward" size={16} color="textMuted" />;
 }
 
 const styles = StyleSheet.create({

@@ -29,11 +29,3 @@ export function createAmountSchema(decimalSeparator: string): z.ZodType<Cents, s
     return z.NEVER;
   });
 }
-
-/** Parses the text of an amount field into cents, or into null if it is blank. */
-export function createOptionalAmountSchema(decimalSeparator: string): z.ZodType<Cents | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(createAmountSchema(decimalSeparator).nullable());
-}

@@ -2,11 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { calculateAccountHistory } from '@/lib/domain/calculateAccountHistory';
 import { calculateInvestmentHistory, type InvestmentStat } from '@/lib/domain/calculateInvestmentHistory';
-import { getSuggestedMonth } from '@/lib/domain/getSuggestedMonth';
 import type { Account, MonthEntry } from '@/lib/domain/schema';
 import { summarizeAccounts } from '@/lib/domain/summarizeAccounts';
 
-import { selectAccounts, selectSettings, selectToday } from './selectors';
+import { selectAccounts } from './selectors';
 import type { RootState } from './slices';
 
 const PORTFOLIO_KINDS = ['investment', 'property'] as const;
@@ -22,13 +21,6 @@ export type Portfolio = {
 
 const selectEntries = (state: RootState): MonthEntry[] => state.ledger.entries;
 const selectAccountArgument = (_state: RootState, account: Account): Account => account;
-
-/** The month that Home offers to record. */
-export const selectSuggestedMonth = createSelector(
-  [selectEntries, selectToday, selectSettings],
-  (entries, today, { referenceDay }) =>
-    getSuggestedMonth(entries.at(-1)?.month ?? today.month, today, referenceDay),
-);
 
 export const selectAccountsOverview = createSelector([selectAccounts, selectEntries], summarizeAccounts);
 

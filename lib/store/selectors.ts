@@ -4,6 +4,7 @@ import { sortAccounts } from '@/lib/domain/account';
 import { calculateIncomePercentage } from '@/lib/domain/calculateIncomePercentage';
 import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
 import { fitSavingsRate } from '@/lib/domain/fitSavingsRate';
+import { getSuggestedMonth } from '@/lib/domain/getSuggestedMonth';
 import type { CalendarDay } from '@/lib/domain/month';
 import type { Ledger, Month, Settings } from '@/lib/domain/schema';
 
@@ -18,6 +19,11 @@ export const selectHasWriteFailed = (state: RootState): boolean => state.runtime
 
 /** All accounts, including archived ones, in the user's order. */
 export const selectAccounts = createSelector([(state: RootState) => state.ledger.accounts], sortAccounts);
+
+/** The month that Home offers to record. */
+export const selectSuggestedMonth = ({ ledger, runtime: { today }, settings }: RootState): Month =>
+  getSuggestedMonth(ledger.entries.at(-1)?.month ?? today.month, today, settings.referenceDay);
+
 export const selectMonthStats = createSelector([selectLedger], calculateMonthStats);
 export const selectSavingsRate = createSelector([selectMonthStats], fitSavingsRate);
 export const selectIncomePercentage = createSelector(

@@ -13,5 +13,6 @@ Object.assign(jest.requireMock('react-native-reanimated'), {
   makeMutable,
   LayoutAnimationConfig: ({ children }) => children,
   useAnimatedRef: () => useRef(null),
+  useReducedMotion: () => false,
   useFrameCallback: () => ({ setActive: () => {} }),
 });
