@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Divider } from '@/components/ui/Surface';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useColors } from '@/hooks/useColors';
+import { useDeferredRows } from '@/hooks/useDeferredRows';
 import { useSaveChange } from '@/hooks/useSaveChange';
 import { reorderAccounts } from '@/lib/domain/accountUpdates';
 import type { AccountSummary } from '@/lib/domain/summarizeAccounts';
@@ -34,6 +35,7 @@ export function SortableAccountList({
   const colors = useColors();
   const { haptics, screenReader } = useAdapters();
   const saveChange = useSaveChange();
+  const renderedSummaries = useDeferredRows(summaries);
 
   async function moveAccount(fromIndex: number, toIndex: number): Promise<void> {
     if (fromIndex === toIndex) return;
@@ -49,7 +51,7 @@ export function SortableAccountList({
     <RowGroup>
       <View style={styles.rows}>
         <Sortable.Grid
-          data={summaries}
+          data={renderedSummaries}
           keyExtractor={getAccountId}
           sortEnabled={summaries.length > 1}
           scrollableRef={scrollRef}

@@ -1,5 +1,5 @@
 import { groups } from 'd3-array';
-import { Fragment, memo, useDeferredValue, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { Controller, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextField } from '@/components/ui/TextField';
 import { ACCOUNT_KINDS } from '@/constants/accountKinds';
+import { useDeferredRows } from '@/hooks/useDeferredRows';
 import { hasMarketValue, isLiability } from '@/lib/domain/account';
 import type { AccountContext, EntryContext } from '@/lib/domain/getEntryContext';
 
@@ -15,8 +16,6 @@ import { getActiveCorrection } from './accountSchema';
 import { isBlank } from './amountInput';
 import { AmountRow } from './AmountRow';
 import type { EntryFormApi, EntryValues } from './entrySchema';
-
-const INITIAL_ROW_COUNT = 8;
 
 type FieldName = FieldPath<EntryValues>;
 type EntryFieldsProps = Pick<EntryFormApi, 'control' | 'getValues' | 'setFocus'> & {
@@ -31,9 +30,7 @@ export const EntryFields = memo(function EntryFields({
   entryContext,
 }: EntryFieldsProps): ReactElement {
   const { month, accounts, nearestIncome } = entryContext;
-  // The form opens with the rows that fill the screen; React renders the others in the background.
-  const rowCount = useDeferredValue(accounts.length, Math.min(accounts.length, INITIAL_ROW_COUNT));
-  const sections = groups(accounts.slice(0, rowCount), getSectionTitle);
+  const sections = groups(useDeferredRows(accounts), getSectionTitle);
 
   function listFieldNames(context: AccountContext, index: number): FieldName[] {
     const path = `accounts.${index}` as const;

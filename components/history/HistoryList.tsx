@@ -15,7 +15,7 @@ import { GapRow } from './GapRow';
 import { YearSummaryCard } from './YearSummaryCard';
 
 /** Fills the tallest phone. `SectionList` counts two cells for each year besides its rows. */
-const INITIAL_CELL_COUNT = 12;
+const INITIAL_CELL_COUNT = 9;
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 5;
 
