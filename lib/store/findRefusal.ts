@@ -1,4 +1,9 @@
-import { MAX_ACCOUNT_COUNT, MAX_GOAL_COUNT, MAX_STORED_STATE_BYTES } from '@/constants/limits';
+import {
+  APPROXIMATE_BALANCE_LIMIT,
+  MAX_ACCOUNT_COUNT,
+  MAX_GOAL_COUNT,
+  MAX_STORED_STATE_BYTES,
+} from '@/constants/limits';
 import { findLedgerViolation } from '@/lib/domain/findLedgerViolation';
 import { ledgerSchema, type Ledger } from '@/lib/domain/schema';
 import { serializeState, type StoredState } from '@/lib/domain/storedState';
@@ -8,8 +13,7 @@ export type Refusal = 'tooManyAccounts' | 'tooManyGoals' | 'tooLarge' | 'invalid
 export const REFUSAL_MESSAGES: Record<Refusal, string> = {
   tooManyAccounts: `Tallymoon holds up to ${MAX_ACCOUNT_COUNT} accounts. Delete one to make room. Nothing was changed.`,
   tooManyGoals: `Tallymoon holds up to ${MAX_GOAL_COUNT} goals. Delete one to make room. Nothing was changed.`,
-  tooLarge:
-    'Tallymoon holds about 20,000 balances. Remove some months or accounts to make room. Nothing was changed.',
+  tooLarge: `Tallymoon holds ${APPROXIMATE_BALANCE_LIMIT}. Remove some months or accounts to make room. Nothing was changed.`,
   invalid: 'This change does not fit your other records, so nothing was changed.',
 };
 
