@@ -109,7 +109,7 @@ describe('account detail', () => {
   test('summarizes its chart', async () => {
     await renderApp({ ledger: demoLedger, url: '/account/savings' });
 
-    expect(screen.getByRole('slider')).toHaveAccessibleName(
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       'Balance chart: from 4,100 US dollars in July 2025 to 6,850 US dollars in December 2026.',
     );
   });

@@ -69,7 +69,8 @@ export function ChartCursor({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // On iOS, `role="slider"` sets no trait, so VoiceOver could not step through the points.
+        accessibilityRole="adjustable"
         aria-label={speakPhrase(summary, formatter)}
         aria-valuetext={speakPhrase(spokenPoint, formatter)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

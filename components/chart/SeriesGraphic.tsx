@@ -68,9 +68,13 @@ export function SeriesGraphic({
           <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Path d={areaPath} fill={`url(#${gradientId})`} />
-      <Path {...strokeProps} d={solidPath} strokeWidth={2.5} />
-      <Path {...strokeProps} d={gapPath} strokeWidth={2.5} strokeDasharray="0.5 6" />
+      {points.length > 1 && (
+        <>
+          <Path d={areaPath} fill={`url(#${gradientId})`} />
+          <Path {...strokeProps} d={solidPath} strokeWidth={2.5} />
+          <Path {...strokeProps} d={gapPath} strokeWidth={2.5} strokeDasharray="0.5 6" />
+        </>
+      )}
       {lastPoint && (
         <Circle
           cx={scale.getX(lastPoint.month)}

@@ -49,5 +49,5 @@ export function RingHeadline({ label, value, detail, percentage, color }: RingHe
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', gap: SPACING.md },
-  textColumn: { flexGrow: 1, flexShrink: 1 },
+  textColumn: { maxWidth: '100%', flexGrow: 1 },
 });

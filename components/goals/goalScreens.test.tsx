@@ -99,7 +99,7 @@ describe('goal detail', () => {
   test('summarizes the chart for screen readers', async () => {
     await renderApp({ ledger: createGoalLedger([ACTIVE_GOAL]), url: '/goal/trip' });
 
-    expect(screen.getByRole('slider')).toHaveAccessibleName(
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       'Goal chart: 600 US dollars saved by December 2026. The target is 1,200 US dollars, estimated for February 2027.',
     );
   });

@@ -83,7 +83,7 @@ describe('the chart', () => {
 
     await pressControl('radio', '6 months');
 
-    expect(screen.getByRole('slider')).toHaveAccessibleName(
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       'Net worth chart: from 11,628 US dollars in June 2026 to 15,339 US dollars in December 2026.',
     );
   });
@@ -95,9 +95,9 @@ describe('the chart', () => {
     );
     await renderApp({ ledger });
 
-    await performAccessibilityAction(screen.getByRole('slider'), 'decrement');
+    await performAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: 'December 2026, 900 US dollars, New job',
     });
   });

@@ -57,7 +57,12 @@ export function LockGate({ lockMode, onErase, children }: LockGateProps): ReactE
         </LockableContent>
       )}
       {isLocked && (
-        <View role="dialog" aria-modal aria-label="Tallymoon is locked" style={StyleSheet.absoluteFill}>
+        <View
+          role="dialog"
+          accessibilityViewIsModal
+          aria-label="Tallymoon is locked"
+          style={StyleSheet.absoluteFill}
+        >
           <ToastProvider key={timeoutCount}>
             <OverlayProvider>
               <LockScreen
@@ -77,7 +82,7 @@ export function LockGate({ lockMode, onErase, children }: LockGateProps): ReactE
 
 function AppSwitcherCover(): ReactElement {
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <ScreenFrame hasGradient>
         <View style={styles.logo}>
           <Logo size={96} />

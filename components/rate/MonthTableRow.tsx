@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
-  notes: { flexGrow: 1, flexShrink: 1 },
+  notes: { maxWidth: '100%', flexGrow: 1 },
 });

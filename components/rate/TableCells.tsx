@@ -78,7 +78,7 @@ export function StackedCells({ row }: { row: TableRow }): ReactElement {
           <AppText variant="secondary" color={column.key === 'adjustedSaving' ? 'text' : 'textMuted'}>
             {column.label}
           </AppText>
-          <AppText variant="smallAmount" color={column.color} style={styles.amount}>
+          <AppText variant="smallAmount" color={column.color} style={styles.stackedAmount}>
             {formatCell(row, column, formatter)}
           </AppText>
         </View>
@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-end' },
   headers: { paddingHorizontal: 14, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   stackedCell: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  stackedAmount: { maxWidth: '100%', flexGrow: 1, textAlign: 'right' },
   amount: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

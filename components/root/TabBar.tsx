@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       {hasBlur && <BlurView intensity={90} tint={colorScheme} style={StyleSheet.absoluteFill} />}
       <Divider />
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
         {TAB_DEFINITIONS.map(({ routeName, label, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? 'text' : 'textMuted';

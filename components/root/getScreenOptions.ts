@@ -17,6 +17,13 @@ const FORM_ROUTE_NAMES = [
 
 /** Forms slide up, but are not native modal routes, which would draw above the lock screen. */
 export function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
-  if (!FORM_ROUTE_NAMES.includes(route.name)) return { headerShown: false };
-  return { headerShown: false, animation: 'slide_from_bottom', animationDuration: DURATION_MS.sheet };
+  // A back swipe from anywhere on the screen, the default since iOS 26, would compete with dragging a chart.
+  if (!FORM_ROUTE_NAMES.includes(route.name)) return { headerShown: false, fullScreenGestureEnabled: false };
+  return {
+    headerShown: false,
+    animation: 'slide_from_bottom',
+    animationDuration: DURATION_MS.sheet,
+    // A swipe would leave a whole flow instead of one step, and discard a recovery code.
+    gestureEnabled: false,
+  };
 }

@@ -1,10 +1,18 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { CHARACTER_WIDTH_RATIO, TEXT_VARIANTS } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
+import { AMOUNT_MASK } from '@/lib/format/amountFormatter';
 import { parseAmount } from '@/lib/format/parseAmount';
 
 import { AppText } from './AppText';
@@ -16,7 +24,7 @@ const MIN_WIDTH = 128;
 /** The largest scale at which the longest amount fits on one line of a 320-point screen. */
 const MAX_FONT_SCALE = 1.25;
 
-type AmountFieldProps = Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing' | 'autoFocus'> & {
+type AmountFieldProps = Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing'> & {
   /** The accessible name. The row around the field shows the visible label and the error. */
   label: string;
   value: string;
@@ -47,7 +55,8 @@ export function AmountField({
   const [isFocused, setIsFocused] = useState(false);
 
   const amount = parseAmount(value, decimalSeparator);
-  const formattedText = amount.ok ? formatNumber(amount.value, { isExact: true }) : value;
+  const unparsedText = isHidden && value !== '' ? AMOUNT_MASK : value;
+  const formattedText = amount.ok ? formatNumber(amount.value, { isExact: true }) : unparsedText;
   const characterWidth = fontSize * fontScale * CHARACTER_WIDTH_RATIO;
   const symbolWidth = SPACING.lg + (currencySymbol.length + 0.5) * characterWidth;
   const textWidth = Math.max(value.length, formattedText.length) * characterWidth;
@@ -64,6 +73,8 @@ export function AmountField({
         returnKeyType={returnKeyType}
         submitBehavior={returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
         autoComplete="off"
+        // On Android, a right-aligned single-line input keeps a drag from scrolling the form.
+        multiline={Platform.OS === 'android'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...themeProps}
         {...inputProps}

@@ -47,7 +47,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  // Yoga ignores the `flexBasis` of a row's only flexible child, so its sibling must be flexible too.
   line: {
+    flexShrink: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',

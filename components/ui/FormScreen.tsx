@@ -1,6 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
@@ -33,7 +37,13 @@ export function FormScreen({
     <ScreenFrame>
       <ScreenHeader dismissal={dismissal} {...headerProps} />
       {hasList ? (
-        <View style={[screenStyles.column, styles.list]}>{children}</View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footerHeight}
+          style={[screenStyles.column, styles.list]}
+        >
+          {children}
+        </KeyboardAvoidingView>
       ) : (
         <KeyboardAwareScrollView
           tabIndex={0}

@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   titleColumn: { flexGrow: 1, flexShrink: 1 },
-  valueColumn: { maxWidth: '100%' },
+  // Yoga ignores the `flexBasis` of a row's only flexible child, so its sibling must be flexible too.
+  valueColumn: { flexShrink: 1, maxWidth: '100%' },
   value: { textAlign: 'right' },
 });

@@ -24,7 +24,8 @@ export function ModalLayer({ title, onClose, style, children }: ModalLayerProps)
   return (
     <View
       role="dialog"
-      aria-modal
+      // `View` does not translate `aria-modal`. This also keeps the view, and its escape handler, from being flattened.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={() => onClose()}
       style={StyleSheet.absoluteFill}

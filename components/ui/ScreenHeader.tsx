@@ -42,7 +42,7 @@ export function ScreenHeader({
 export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }): ReactElement {
   return (
     <View style={styles.tabHeader}>
-      <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.largeTitle}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.15} style={styles.largeTitle}>
         {title}
       </AppText>
       {actions}

@@ -8,11 +8,11 @@ import { useDialogs } from './useDialogs';
 type DiscardGuard = {
   /** Resolves to true if there are no changes or the user agrees to discard them. */
   confirmDiscard(): Promise<boolean>;
-  /** Navigates away without the question, after the changes were saved. */
-  leaveForm(navigate?: () => void): void;
+  /** Closes the form without the question, after the changes were saved. */
+  leaveForm(): void;
 };
 
-/** Asks before any navigation, including Android's Back and the iOS swipe, removes a form with changes. */
+/** Asks before any navigation, including Android's Back, removes a form with changes. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -34,9 +34,9 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     if (isLeavingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  function leaveForm(navigate: () => void = closeScreen): void {
+  function leaveForm(): void {
     isLeavingRef.current = true;
-    navigate();
+    closeScreen();
   }
 
   return { confirmDiscard, leaveForm };

@@ -3,7 +3,7 @@ import { CENTS_PER_UNIT, roundToWholeUnits } from '@/lib/domain/cents';
 import type { Cents } from '@/lib/domain/schema';
 
 export const MINUS_SIGN = '−';
-const AMOUNT_MASK = '••••';
+export const AMOUNT_MASK = '••••';
 const SPOKEN_AMOUNT_MASK = 'a hidden amount';
 
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
