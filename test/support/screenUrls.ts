@@ -1,0 +1,23 @@
+/** A URL for each route file in app/(main), valid for the demo ledger. */
+export const SCREEN_URLS = {
+  '(tabs)/index': '/',
+  '(tabs)/history': '/history',
+  '(tabs)/accounts': '/accounts',
+  '(tabs)/goals': '/goals',
+  'account/[id]': '/account/investment',
+  'account-form': '/account-form?id=savings',
+  'archive-account': '/archive-account?id=savings',
+  backup: '/backup',
+  convert: '/convert',
+  disclaimer: '/disclaimer',
+  entry: '/entry?month=2026-12',
+  'goal/[id]': '/goal/emergency_fund',
+  'goal-form': '/goal-form?id=emergency_fund',
+  import: '/import',
+  investments: '/investments',
+  'lock-setup': '/lock-setup',
+  rate: '/rate',
+  'redeem-goal': '/redeem-goal?id=new_bike',
+  'redeemed-goals': '/redeemed-goals',
+  settings: '/settings',
+};
