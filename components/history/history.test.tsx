@@ -130,6 +130,22 @@ describe('removal', () => {
     expect(screen.getByText(/^This deletes its 5 balances, take-home pay and note\./)).toBeVisible();
   });
 
+  test.each([
+    ['The sale of Property moves to December 2026', { '2026-12': { checking: 950_00 } }],
+    ['It also undoes the sale of Property', {}],
+  ])('states "%s" before a sale is removed', async (expectedText, laterEntries) => {
+    const table = {
+      '2026-10': { property: 900_00 },
+      '2026-11': { property: { amount: 0, paidIn: -950_00 } },
+      ...laterEntries,
+    };
+    await renderHistory(createLedger(table, { accounts: { property: { archivedFromMonth: '2026-12' } } }));
+
+    await requestMonthRemoval('November 2026');
+
+    expect(screen.getByText(expectedText, { exact: false })).toBeVisible();
+  });
+
   test('keeps the net worth of a month that carries a balance of the removed first month', async () => {
     await renderHistory(
       createLedger({ '2026-11': { checking: 100_00, savings: 900_00 }, '2026-12': { checking: 200_00 } }),

@@ -1,6 +1,6 @@
 import type { Question } from '@/components/ui/QuestionDialog';
-import { listMovedAccounts, type PaidInTransfer } from '@/lib/domain/removeEntry';
-import type { Ledger, Month, MonthEntry } from '@/lib/domain/schema';
+import type { PaidInTransfer, RemovalPlan } from '@/lib/domain/removeEntry';
+import type { Account, Month, MonthEntry } from '@/lib/domain/schema';
 import { formatCount } from '@/lib/format/formatCount';
 import { formatList } from '@/lib/format/formatList';
 import { formatMonth, formatMonthName } from '@/lib/format/formatMonth';
@@ -8,21 +8,32 @@ import { joinPhrases, type Phrase } from '@/lib/format/phrase';
 
 const MAX_ITEMIZED_TRANSFER_COUNT = 2;
 
-export function describeRemoval(ledger: Ledger, { month, balances, netIncome, note }: MonthEntry): string {
+export function describeRemoval({ balances, netIncome, note }: MonthEntry, plan: RemovalPlan): string {
   const contents = [formatCount(Object.keys(balances).length, 'balance')];
   if (netIncome !== null) contents.push('take-home pay');
   if (note !== '') contents.push('note');
-  const movedNames = listMovedAccounts(ledger, month).map((account) => account.name);
-  const consequence =
-    movedNames.length > 0
-      ? `The next recorded month keeps what it carries over for ${formatList(movedNames)}.`
-      : 'Your figures are worked out again.';
+  const consequence = listConsequences(plan).join(' ') || 'Your figures are worked out again.';
   return `This deletes its ${formatList(contents)}. ${consequence}`;
+}
+
+function listConsequences({ carriedBalances, movedSales, reopenedAccounts }: RemovalPlan): string[] {
+  const sentences = [
+    ...movedSales.map(
+      ({ account, targetMonth }) => `The sale of ${account.name} moves to ${formatMonth(targetMonth)}.`,
+    ),
+    ...reopenedAccounts.map(({ name }) => `It also undoes the sale of ${name} and reopens that account.`),
+  ];
+  if (carriedBalances.length > 0) {
+    sentences.push(
+      `The next recorded month keeps what it carries over for ${formatAccountNames(carriedBalances)}.`,
+    );
+  }
+  return sentences;
 }
 
 /** The answer is whether to apply `transfers`. */
 export function createPaidInQuestion(month: Month, transfers: PaidInTransfer[]): Question<boolean> {
-  const targetMonths = [...new Set(transfers.map(({ targetEntry }) => targetEntry.month))].sort();
+  const targetMonths = [...new Set(transfers.map(({ targetMonth }) => targetMonth))].sort();
   return {
     icon: 'trending-up-outline',
     title: 'Keep the paid-in amount?',
@@ -42,7 +53,7 @@ export function createPaidInQuestion(month: Month, transfers: PaidInTransfer[]):
 function describeTransfers(transfers: PaidInTransfer[]): Phrase {
   if (transfers.length <= MAX_ITEMIZED_TRANSFER_COUNT)
     return joinPhrases(transfers.map(describeTransfer), ' and ');
-  return `a paid-in amount for ${formatList(transfers.map(({ account }) => account.name))}`;
+  return `a paid-in amount for ${formatAccountNames(transfers)}`;
 }
 
 function describeTransfer({ account, paidIn }: PaidInTransfer): Phrase {
@@ -51,4 +62,8 @@ function describeTransfer({ account, paidIn }: PaidInTransfer): Phrase {
     paidIn > 0 ? ' paid into ' : ' withdrawn from ',
     account.name,
   ];
+}
+
+function formatAccountNames(updates: { account: Account }[]): string {
+  return formatList(updates.map(({ account }) => account.name));
 }

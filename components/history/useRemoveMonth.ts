@@ -1,7 +1,7 @@
 import { useDialogs } from '@/components/ui/useDialogs';
 import { useSaveChange } from '@/hooks/useSaveChange';
 import { useAppSelector } from '@/hooks/useStore';
-import { listPaidInTransfers, removeEntry, removeEntryKeepingPaidIn } from '@/lib/domain/removeEntry';
+import { createRemovalPlan, removeEntry, removeEntryKeepingPaidIn } from '@/lib/domain/removeEntry';
 import type { Month } from '@/lib/domain/schema';
 import { formatMonth } from '@/lib/format/formatMonth';
 import { saveLedger } from '@/lib/store/saveThunks';
@@ -19,16 +19,17 @@ export function useRemoveMonth(month: Month): () => Promise<void> {
     const entry = ledger.entries.find((candidate) => candidate.month === month);
     if (!entry) return;
 
+    const plan = createRemovalPlan(ledger, month);
     const isConfirmed = await confirmAction({
       icon: 'trash-outline',
       title: `Remove ${formatMonth(month)}?`,
-      message: describeRemoval(ledger, entry),
+      message: describeRemoval(entry, plan),
       confirmLabel: 'Remove month',
       isDestructive: true,
     });
     if (!isConfirmed) return;
 
-    const transfers = listPaidInTransfers(ledger, month);
+    const transfers = plan.paidInTransfers;
     const shouldKeepPaidIn =
       transfers.length > 0 && (await askQuestion(createPaidInQuestion(month, transfers)));
     if (shouldKeepPaidIn === undefined) return;

@@ -3,6 +3,7 @@ import { toLocalMonth } from '@/lib/domain/month';
 
 import { defineState } from '../support/defineState';
 import { dragFirstRow } from '../support/dragFirstRow';
+import { SALE_LEDGER } from '../support/saleLedger';
 import { pressButtons } from '../support/userActions';
 
 for (const scenario of ['demo', 'empty', 'collecting', 'total', 'negative', 'extreme', 'large']) {
@@ -28,6 +29,12 @@ defineState('history-notes', DEMO_URL, async (page) => {
 });
 defineState('history-menu', DEMO_URL, (page) => openMenu(page));
 defineState('history-remove', DEMO_URL, (page) => openMenu(page, 'Remove month'));
+defineState(
+  'history-remove-sale',
+  '/history',
+  (page) => pressButtons(page, 'Actions for December 2026', 'Remove month'),
+  SALE_LEDGER,
+);
 defineState('history-paid-in', DEMO_URL, (page) => openMenu(page, 'Remove month', 'Remove month'));
 defineState('history-paid-in-extreme', '/history?scenario=extreme', (page) =>
   openMenu(page, 'Remove month', 'Remove month'),

@@ -1,79 +1,81 @@
-import { isAccountActive } from './account';
+import { hasMarketValue, isAccountActive } from './account';
+import { reopenAccount, setAccountBalances, upsertAccount } from './accountUpdates';
+import { listStoredBalances, type AccountStat } from './calculateAccountHistory';
 import { addMonths } from './month';
 import type { Account, Balance, Cents, Ledger, Month, MonthEntry } from './schema';
 
-/** The `paidIn` of a removed balance, and the later entry that can take it. */
-export type PaidInTransfer = { account: Account; paidIn: Cents; targetEntry: MonthEntry };
+/** A balance to write into the later entry of `targetMonth`. */
+type BalanceUpdate = { account: Account; targetMonth: Month; balance: Balance };
 
-const ZERO_BALANCE: Balance = { amount: 0, paidIn: null };
+/** The `paidIn` of a removed balance, with the account's next balance after adding it. */
+export type PaidInTransfer = BalanceUpdate & { paidIn: Cents };
 
-/** Removes the entry of `month`. An account's earliest balance moves into the next entry if that carries it. */
-export function removeEntry(ledger: Ledger, month: Month): Ledger {
-  const nextEntry = findNextEntry(ledger, month);
-  const movedIds = listMovedAccounts(ledger, month).map((account) => account.id);
-  const movedBalances = Object.fromEntries(
-    Object.entries(getBalances(ledger, month)).filter(([id]) => movedIds.includes(id)),
-  );
-  const entries = ledger.entries
-    .filter((entry) => entry.month !== month)
-    .map((entry) => (entry === nextEntry ? mergeBalances(entry, movedBalances) : entry));
-  return { ...ledger, entries };
-}
+/** What removing an entry does to other records. An account is in at most one list. */
+export type RemovalPlan = {
+  /** Balances that the next entry carries. They move into it, so that its net worth does not change. */
+  carriedBalances: BalanceUpdate[];
+  /** Sales that move into the next entry, so that their gain stays a market effect. */
+  movedSales: BalanceUpdate[];
+  /** Sold accounts that are reopened, because no later entry can take the sale. */
+  reopenedAccounts: Account[];
+  /** Applied only by `removeEntryKeepingPaidIn`. */
+  paidInTransfers: PaidInTransfer[];
+};
 
-/** Removes the entry of `month` and applies each of `listPaidInTransfers`, which preserves total saving. */
-export function removeEntryKeepingPaidIn(ledger: Ledger, month: Month): Ledger {
-  return listPaidInTransfers(ledger, month).reduce(applyTransfer, removeEntry(ledger, month));
-}
-
-/** Returns the accounts whose earliest balance is in `month` and is carried by the next entry. */
-export function listMovedAccounts(ledger: Ledger, month: Month): Account[] {
-  const nextEntry = findNextEntry(ledger, month);
-  if (!nextEntry) return [];
-  return ledger.accounts.filter((account) => {
-    const isCarried = !nextEntry.balances[account.id] && isAccountActive(account, nextEntry.month);
-    return isCarried && ledger.entries.find((entry) => entry.balances[account.id])?.month === month;
-  });
-}
-
-/** Returns the `paidIn` amounts that `removeEntry` discards although a later entry can take them. */
-export function listPaidInTransfers(ledger: Ledger, month: Month): PaidInTransfer[] {
-  const balances = getBalances(ledger, month);
-  const movedAccounts = listMovedAccounts(ledger, month);
-  return ledger.accounts.flatMap((account) => {
-    const balance = balances[account.id];
-    if (!balance?.paidIn || movedAccounts.includes(account)) return [];
-
-    let targetEntry = ledger.entries.find((entry) => entry.month > month && entry.balances[account.id]);
-    // A sale may have no later balance. It moves to the next entry, so that its gain stays a market effect.
-    if (balance.amount === 0) targetEntry = findNextEntry(ledger, month);
-    return targetEntry ? { account, paidIn: balance.paidIn, targetEntry } : [];
-  });
-}
-
-function applyTransfer(ledger: Ledger, { account, paidIn, targetEntry }: PaidInTransfer): Ledger {
-  const { month, balances } = targetEntry;
-  const targetBalance = balances[account.id] ?? ZERO_BALANCE;
-  const balance = { ...targetBalance, paidIn: (targetBalance.paidIn ?? 0) + paidIn };
-  const activeAccount = isAccountActive(account, month)
-    ? account
-    : { ...account, archivedFromMonth: addMonths(month, 1) };
-  return {
-    ...ledger,
-    accounts: ledger.accounts.map((other) => (other === account ? activeAccount : other)),
-    entries: ledger.entries.map((entry) =>
-      entry.month === month ? mergeBalances(entry, { [account.id]: balance }) : entry,
-    ),
+export function createRemovalPlan({ accounts, entries }: Ledger, month: Month): RemovalPlan {
+  const removedEntry = entries.find((entry) => entry.month === month);
+  const nextEntry = entries.find((entry) => entry.month > month);
+  const plan: RemovalPlan = {
+    carriedBalances: [],
+    movedSales: [],
+    reopenedAccounts: [],
+    paidInTransfers: [],
   };
+  for (const account of accounts) {
+    const balance = removedEntry?.balances[account.id];
+    if (!balance) continue;
+
+    if (findSaleMonth(account, entries) === month) {
+      if (nextEntry) plan.movedSales.push({ account, targetMonth: nextEntry.month, balance });
+      else plan.reopenedAccounts.push(account);
+    } else if (nextEntry && !nextEntry.balances[account.id] && isAccountActive(account, nextEntry.month)) {
+      plan.carriedBalances.push({ account, targetMonth: nextEntry.month, balance });
+    } else if (balance.paidIn) {
+      const nextBalance = listStoredBalances(account, entries).find((stat) => stat.month > month);
+      if (nextBalance) plan.paidInTransfers.push(createTransfer(account, balance.paidIn, nextBalance));
+    }
+  }
+  return plan;
 }
 
-function getBalances({ entries }: Ledger, month: Month): MonthEntry['balances'] {
-  return entries.find((entry) => entry.month === month)?.balances ?? {};
+/** Removes the entry of `month` without changing the net worth of any other entry. */
+export function removeEntry(ledger: Ledger, month: Month): Ledger {
+  const { carriedBalances, movedSales, reopenedAccounts } = createRemovalPlan(ledger, month);
+  const entries = ledger.entries.filter((entry) => entry.month !== month);
+  const updatedLedger = [...carriedBalances, ...movedSales].reduce(applyUpdate, { ...ledger, entries });
+  return reopenedAccounts.reduce(reopenAccount, updatedLedger);
 }
 
-function findNextEntry({ entries }: Ledger, month: Month): MonthEntry | undefined {
-  return entries.find((entry) => entry.month > month);
+/** Like `removeEntry`, and also applies the `paidInTransfers`, which preserves total saving. */
+export function removeEntryKeepingPaidIn(ledger: Ledger, month: Month): Ledger {
+  return createRemovalPlan(ledger, month).paidInTransfers.reduce(applyUpdate, removeEntry(ledger, month));
 }
 
-function mergeBalances(entry: MonthEntry, balances: MonthEntry['balances']): MonthEntry {
-  return { ...entry, balances: { ...entry.balances, ...balances } };
+/** Returns the month of an archived investment's or property's last balance, if it fell to 0 in that month. */
+function findSaleMonth(account: Account, entries: MonthEntry[]): Month | null {
+  if (!hasMarketValue(account.kind) || account.archivedFromMonth === null) return null;
+  const lastBalance = listStoredBalances(account, entries).at(-1);
+  return lastBalance?.amount === 0 && lastBalance.change !== 0 ? lastBalance.month : null;
+}
+
+function createTransfer(account: Account, paidIn: Cents, nextBalance: AccountStat): PaidInTransfer {
+  const balance = { amount: nextBalance.amount, paidIn: (nextBalance.paidIn ?? 0) + paidIn };
+  return { account, targetMonth: nextBalance.month, balance, paidIn };
+}
+
+/** Writes `balance`. An account that is archived by `targetMonth` is archived from the month after instead. */
+function applyUpdate(ledger: Ledger, { account, targetMonth, balance }: BalanceUpdate): Ledger {
+  const updatedLedger = setAccountBalances(ledger, account.id, { [targetMonth]: balance });
+  if (isAccountActive(account, targetMonth)) return updatedLedger;
+  return upsertAccount(updatedLedger, { ...account, archivedFromMonth: addMonths(targetMonth, 1) });
 }
