@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
+import { APPROXIMATE_BALANCE_LIMIT } from '@/constants/limits';
 import { useAdapters } from '@/hooks/useAdapters';
 import { parseBackupFile, type BackupFile } from '@/lib/backup/backupFile';
 import { decryptBackup } from '@/lib/backup/decryptBackup';
@@ -23,7 +24,7 @@ const FILE_ERROR_MESSAGES = {
   malformed: 'This file is damaged, incomplete or not from Tallymoon. Try another copy of the backup.',
   newerVersion: 'A newer version of Tallymoon made this backup. Update the app to restore it.',
   invalid: 'The code is right, but the data in this backup is damaged. Try another backup.',
-  overLimit: 'This backup holds more than Tallymoon can store, which is about 20,000 balances.',
+  overLimit: `This backup holds more than Tallymoon can store, which is ${APPROXIMATE_BALANCE_LIMIT}.`,
 };
 
 type Step =
@@ -40,7 +41,7 @@ type RestoreFlowProps = {
 
 /** Uses neither the store nor the navigator, because the recovery screen has none. */
 export function RestoreFlow({ deviceData, onRestore, onClose }: RestoreFlowProps): ReactElement {
-  const { files, crypto, haptics } = useAdapters();
+  const { files, crypto, haptics, notifications } = useAdapters();
   const [step, setStep] = useState<Step>({ name: 'pick' });
   // The form outlives its step, so that a typed code can be tried on another file.
   const codeForm = useForm<CodeValues>({
@@ -81,6 +82,12 @@ export function RestoreFlow({ deviceData, onRestore, onClose }: RestoreFlowProps
     setStep({ name: 'review', file, backup: backup.value });
   }
 
+  async function restoreBackup(backup: StoredState): Promise<void> {
+    // Requested first, because the restored state schedules its reminders at once. A refusal shows in Settings.
+    if (backup.settings.reminderOn) await notifications.requestPermission().catch(() => false);
+    await onRestore(backup);
+  }
+
   switch (step.name) {
     case 'pick':
       return <PickBackupStep error={step.error} onPick={pickBackup} onClose={onClose} />;
@@ -98,7 +105,7 @@ export function RestoreFlow({ deviceData, onRestore, onClose }: RestoreFlowProps
         <ReviewBackupStep
           backup={step.backup}
           deviceData={deviceData}
-          onRestore={() => onRestore(step.backup)}
+          onRestore={() => restoreBackup(step.backup)}
           onBack={() => setStep({ name: 'code', file: step.file })}
         />
       );

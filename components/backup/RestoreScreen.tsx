@@ -17,7 +17,11 @@ export function RestoreScreen(): ReactElement {
   const saveChange = useSaveChange();
 
   async function restoreState(backup: StoredState): Promise<void> {
-    const state = { ...backup, settings: { ...backup.settings, lockMode: settings.lockMode } };
+    const areAmountsHidden = settings.areAmountsHidden || backup.settings.areAmountsHidden;
+    const state = {
+      ...backup,
+      settings: { ...backup.settings, lockMode: settings.lockMode, areAmountsHidden },
+    };
     if (!(await saveChange(saveStoredState(state), 'Backup restored'))) return;
     // `dismissTo` pops one navigator only. This screen is in the root stack, and Settings in a nested one.
     if (router.canGoBack()) router.back();

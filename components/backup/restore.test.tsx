@@ -184,6 +184,14 @@ describe('replacing the data', () => {
     });
   });
 
+  test('keeps amounts hidden', async () => {
+    const adapters = await renderRestore({ areAmountsHidden: true });
+
+    await replaceWithFixture(adapters);
+
+    expect(readStoredState(adapters).settings.areAmountsHidden).toBe(true);
+  });
+
   test('Cancel changes nothing', async () => {
     const adapters = await renderRestore();
     await openFixture(adapters);

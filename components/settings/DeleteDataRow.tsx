@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
 
+import { listRecordCounts } from '@/components/backup/describeLedger';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { useDialogs } from '@/components/ui/useDialogs';
 import { useDeleteAllData } from '@/hooks/useDeleteAllData';
 import { useAppSelector } from '@/hooks/useStore';
-import { formatCount } from '@/lib/format/formatCount';
 import { formatList } from '@/lib/format/formatList';
 import { selectLedger } from '@/lib/store/selectors';
 
 export function DeleteDataRow(): ReactElement {
-  const { entries, accounts, goals } = useAppSelector(selectLedger);
+  const ledger = useAppSelector(selectLedger);
   const { confirmAction } = useDialogs();
   const deleteAllData = useDeleteAllData();
 
   async function confirmDeletion(): Promise<void> {
-    const recordCounts = Object.entries({
-      month: entries.length,
-      account: accounts.length,
-      goal: goals.length,
-    })
-      .filter(([, count]) => count > 0)
-      .map(([noun, count]) => formatCount(count, noun));
     const isConfirmed = await confirmAction({
       icon: 'trash-outline',
       title: 'Delete all data?',
-      message: `This deletes ${formatList([...recordCounts, 'your settings'])} from this phone for good.`,
+      message: `This deletes ${formatList([...listRecordCounts(ledger), 'your settings'])} from this phone for good.`,
       confirmLabel: 'Delete all data',
       isDestructive: true,
     });

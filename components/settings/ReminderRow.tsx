@@ -61,8 +61,9 @@ export function ReminderRow(): ReactElement {
             tone="warning"
             phrase="To get the reminder, allow notifications for Tallymoon in your phone’s settings."
           />
-          <View style={styles.action}>
+          <View style={styles.actions}>
             <ChipButton icon="open-outline" text="Open phone settings" onPress={allowNotifications} />
+            <ChipButton text="Keep it off" onPress={() => saveReminderOn(false)} />
           </View>
         </View>
       )}
@@ -72,5 +73,5 @@ export function ReminderRow(): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { gap: SPACING.xs, paddingHorizontal: 14, paddingBottom: SPACING.sm },
-  action: { alignItems: 'flex-start' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -89,7 +89,7 @@ describe('deleting all data', () => {
 
     await pressButton('Delete all data');
 
-    expect(screen.getByText(/^This deletes 2 months, 1 account and your settings/)).toBeVisible();
+    expect(screen.getByText(/^This deletes 2 months, 1 account, 0 goals and your settings/)).toBeVisible();
   });
 
   test('changes nothing if cancelled', async () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createLedger } from '@/dev/ledgers/createLedger';
-import { renderApp } from '@/test/support/renderApp';
+import { STATE_KEY } from '@/lib/store/stateStorage';
+import { replaceWithFixture } from '@/test/support/backupActions';
+import { createTestAdapters } from '@/test/support/createTestAdapters';
+import { encryptFixture } from '@/test/support/encryptFixture';
+import { STATE_FIXTURE } from '@/test/support/fixtures';
+import { readStoredState, renderApp } from '@/test/support/renderApp';
 import { changeAppState } from '@/test/support/systemEvents';
 import { pressButton, pressControl, typeText } from '@/test/support/userActions';
 
@@ -113,6 +118,14 @@ describe('without the permission', () => {
     expect(notifications.settingsOpenCount).toBe(1);
   });
 
+  test('the hint can be dismissed', async () => {
+    await denyPermission();
+
+    await pressButton('Keep it off');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('the reminder starts once it is granted', async () => {
     const { notifications } = await denyPermission();
 
@@ -129,5 +142,53 @@ describe('without the permission', () => {
     await changeAppState('active');
 
     expect(getSwitch()).not.toBeChecked();
+  });
+});
+
+describe('restoring a backup', () => {
+  /** Restores on a device without the permission, where the user answers a request with `isGranted`. */
+  async function restoreReminder(adapters, { reminderOn = true, isGranted = true } = {}) {
+    const { notifications } = adapters;
+    notifications.isPermitted = false;
+    notifications.requestPermission = jest.fn(async () => (notifications.isPermitted = isGranted));
+    const settings = { ...STATE_FIXTURE.settings, reminderOn };
+    await replaceWithFixture(adapters, encryptFixture({ ...STATE_FIXTURE, settings }));
+  }
+
+  const renderRestore = () => renderWithReminder({ reminderOn: false, url: '/restore' });
+
+  test('schedules its reminder after requesting the permission', async () => {
+    const adapters = await renderRestore();
+
+    await restoreReminder(adapters);
+
+    expect(adapters.notifications.scheduled).toHaveLength(12);
+  });
+
+  test('schedules its reminder from the recovery screen', async () => {
+    const adapters = createTestAdapters();
+    adapters.storage.values.set(STATE_KEY, '{');
+    await renderApp({ adapters });
+    await pressButton('Restore a backup');
+
+    await restoreReminder(adapters);
+
+    expect(adapters.notifications.scheduled).toHaveLength(12);
+  });
+
+  test('succeeds if the permission is denied', async () => {
+    const adapters = await renderRestore();
+
+    await restoreReminder(adapters, { isGranted: false });
+
+    expect(readStoredState(adapters).ledger).toEqual(STATE_FIXTURE.ledger);
+  });
+
+  test('requests no permission if its reminder is off', async () => {
+    const adapters = await renderRestore();
+
+    await restoreReminder(adapters, { reminderOn: false });
+
+    expect(adapters.notifications.requestPermission).not.toHaveBeenCalled();
   });
 });

@@ -40,8 +40,8 @@ export async function openFixture(adapters: TestAdapters, text = BACKUP_FIXTURE.
 }
 
 /** Restores the fixture over existing data, from the first step of the restore flow. */
-export async function replaceWithFixture(adapters: TestAdapters) {
-  await openFixture(adapters);
+export async function replaceWithFixture(adapters: TestAdapters, text = BACKUP_FIXTURE.text) {
+  await openFixture(adapters, text);
   await pressButton('Restore this backup');
   await pressButton('Replace all data');
 }
