@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ChartPoint } from '@/components/chart/chartScale';
+import { describeSeries } from '@/components/chart/describeSeries';
 import { LineChart } from '@/components/chart/LineChart';
 import { InvestmentFigures } from '@/components/investments/InvestmentFigures';
 import { CardHeadline } from '@/components/ui/CardHeadline';
@@ -11,8 +12,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { hasMarketValue, isLiability } from '@/lib/domain/account';
 import type { AccountStat } from '@/lib/domain/calculateAccountHistory';
 import type { Account } from '@/lib/domain/schema';
-import { formatMonth, formatRecentMonth } from '@/lib/format/formatMonth';
-import type { Phrase } from '@/lib/format/phrase';
+import { formatRecentMonth } from '@/lib/format/formatMonth';
 import { selectInvestmentHistory } from '@/lib/store/accountSelectors';
 import { selectCurrentMonth } from '@/lib/store/selectors';
 
@@ -38,16 +38,13 @@ function MarketValueFigures({ account, latestStat }: AccountCardProps): ReactEle
   return <InvestmentFigures history={history.filter(({ month }) => month <= latestStat.month)} />;
 }
 
-function BalanceChart({ account, history, latestStat }: AccountCardProps): ReactElement | null {
-  const [firstStat = latestStat] = history;
-  if (firstStat === latestStat) return null;
+function BalanceChart({ account, history }: AccountCardProps): ReactElement | null {
+  if (history.length < 2) return null;
 
   const color = isLiability(account.kind) ? 'textSecondary' : 'accent';
+  const points = history.map(toChartPoint);
   return (
-    <LineChart
-      series={[{ kind: 'area', color, points: history.map(toChartPoint) }]}
-      summary={['Balance chart: from ', describeStat(firstStat), ' to ', describeStat(latestStat), '.']}
-    />
+    <LineChart series={[{ kind: 'area', color, points }]} summary={describeSeries('Balance chart', points)} />
   );
 }
 
@@ -55,8 +52,4 @@ function toChartPoint({ month, amount, change, isCarried }: AccountStat): ChartP
   if (change === null) return { month, value: amount };
   const detail = isCarried ? 'Carried over' : ['Change ', { amount: change, isSigned: true }];
   return { month, value: amount, details: [detail] };
-}
-
-function describeStat({ month, amount }: AccountStat): Phrase {
-  return [{ amount }, ` in ${formatMonth(month)}`];
 }

@@ -6,13 +6,13 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { TextField } from '@/components/ui/TextField';
 import type { Account } from '@/lib/domain/schema';
 
-import type { AccountFields, AccountFormValues } from './accountFormSchema';
+import type { ParsedAccountForm, AccountFormValues } from './accountFormSchema';
 import { IncludeFromField } from './IncludeFromField';
 import { OriginField } from './OriginField';
 
 type AccountFormFieldsProps = {
   account: Account;
-  control: Control<AccountFormValues, unknown, AccountFields>;
+  control: Control<AccountFormValues, unknown, ParsedAccountForm>;
   /** Before the first entry every account is preexisting, so the form does not ask. */
   hasEntries: boolean;
 };
@@ -54,7 +54,12 @@ export function AccountFormFields({ account, control, hasEntries }: AccountFormF
           control={control}
           name="isPreexisting"
           render={({ field, fieldState: { error } }) => (
-            <OriginField isPreexisting={field.value} error={error?.message} onChange={field.onChange} />
+            <OriginField
+              ref={field.ref}
+              isPreexisting={field.value}
+              error={error?.message}
+              onChange={field.onChange}
+            />
           )}
         />
       )}

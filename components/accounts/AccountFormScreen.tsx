@@ -9,14 +9,14 @@ import { getDefaultIncludeMonth } from '@/lib/domain/accountBounds';
 import type { Account } from '@/lib/domain/schema';
 import { selectLedger, selectSuggestedMonth } from '@/lib/store/selectors';
 
-import { AccountForm } from './AccountForm';
+import { AccountEditor } from './AccountEditor';
 import { useRouteAccount } from './useRouteAccount';
 
 export function AccountFormScreen(): ReactElement {
   const { id } = useLocalSearchParams();
   const account = useRouteAccount();
   const { accounts } = useAppSelector(selectLedger);
-  if (account) return <AccountForm key={account.id} account={account} isNew={false} />;
+  if (account) return <AccountEditor key={account.id} account={account} isNew={false} />;
   if (id !== undefined) return <MissingRecordScreen recordType="Account" />;
   return findActiveTotal(accounts) ? <Redirect href="/convert" /> : <NewAccountForm />;
 }
@@ -35,5 +35,5 @@ function NewAccountForm(): ReactElement {
     archivedFromMonth: null,
     isPreexisting: true,
   }));
-  return <AccountForm account={account} isNew />;
+  return <AccountEditor account={account} isNew />;
 }

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { openEntry } from '@/components/entry/openEntry';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { RecordCurrentMonthButton } from '@/components/entry/RecordCurrentMonthButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ACCOUNT_KINDS } from '@/constants/accountKinds';
 import { useAppSelector } from '@/hooks/useStore';
 import { isAccountActive } from '@/lib/domain/account';
 import type { Account } from '@/lib/domain/schema';
-import { formatMonth, formatMonthName } from '@/lib/format/formatMonth';
+import { formatMonth } from '@/lib/format/formatMonth';
 import { selectCurrentMonth } from '@/lib/store/selectors';
 
 export function NoBalanceCard({ account }: { account: Account }): ReactElement {
@@ -21,13 +20,7 @@ export function NoBalanceCard({ account }: { account: Account }): ReactElement {
       title="Its chart starts with one balance"
       message={`Enter it when you record ${period}.`}
     >
-      {isAccountActive(account, month) && (
-        <ActionButton
-          label={`Record ${formatMonthName(month)}`}
-          icon="add"
-          onPress={() => openEntry(month)}
-        />
-      )}
+      {isAccountActive(account, month) && <RecordCurrentMonthButton />}
     </EmptyState>
   );
 }

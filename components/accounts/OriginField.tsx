@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChoiceLabel } from '@/components/ui/ChoiceLabel';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { FieldLabel } from '@/components/ui/TextField';
+import type { FieldHandle } from '@/components/ui/useFieldHandle';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAccounts } from '@/lib/store/selectors';
 
@@ -14,13 +15,14 @@ type OriginFieldProps = {
   isPreexisting: boolean | null;
   error?: string;
   onChange: (isPreexisting: boolean) => void;
+  ref: Ref<FieldHandle>;
 };
 
-export function OriginField({ isPreexisting, error, onChange }: OriginFieldProps): ReactElement {
+export function OriginField({ isPreexisting, error, onChange, ref }: OriginFieldProps): ReactElement {
   const hasTotal = useAppSelector(selectAccounts).some(({ kind }) => kind === 'total');
   return (
     <View style={styles.field}>
-      <FieldLabel text={LABEL} />
+      <ChoiceLabel ref={ref} text={LABEL} />
       {error !== undefined && <InlineMessage phrase={error} />}
       <View role="radiogroup" aria-label={LABEL}>
         <RowGroup>

@@ -10,6 +10,7 @@ const ledger = createLedger({
 });
 
 const readLastAccount = (adapters) => readStoredState(adapters).ledger.accounts.at(-1);
+const getFocusedText = ({ screenReader }) => screenReader.focusElement.mock.lastCall[0].props.children;
 
 async function saveKind(accountId, kindLabel) {
   const adapters = await renderApp({ ledger, url: `/account-form?id=${accountId}` });
@@ -44,6 +45,15 @@ describe('adding', () => {
     await pressButton('Save account');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose whether you had it or it is new.');
+  });
+
+  test('moves the screen reader to the unanswered question', async () => {
+    const adapters = await renderApp({ ledger, url: '/account-form' });
+
+    await typeText('Name', 'Pension');
+    await pressButton('Save account');
+
+    expect(getFocusedText(adapters)).toBe('Did you already have it?');
   });
 
   test('stores an onboarding account before the first entry', async () => {

@@ -6,15 +6,15 @@ import { createAccountNameSchema } from '@/lib/format/fieldSchemas';
 import { formatList } from '@/lib/format/formatList';
 import { formatMonth } from '@/lib/format/formatMonth';
 
-export type AccountFields = Pick<Account, 'name' | 'kind' | 'includeFromMonth' | 'isPreexisting'>;
+export type ParsedAccountForm = Pick<Account, 'name' | 'kind' | 'includeFromMonth' | 'isPreexisting'>;
 
 /** `isPreexisting` is null until the user has answered. */
-export type AccountFormValues = Omit<AccountFields, 'isPreexisting'> & { isPreexisting: boolean | null };
+export type AccountFormValues = Omit<ParsedAccountForm, 'isPreexisting'> & { isPreexisting: boolean | null };
 
 export function createAccountFormSchema(
   account: Account,
   { accounts, entries }: Ledger,
-): z.ZodType<AccountFields, AccountFormValues> {
+): z.ZodType<ParsedAccountForm, AccountFormValues> {
   const otherNames = accounts.filter(({ id }) => id !== account.id).map(({ name }) => name);
   return z.object({
     name: createAccountNameSchema(otherNames),

@@ -208,6 +208,39 @@ describe('deleting', () => {
     expect(screen.getByText(/also removes 1 month with no other balance.*: November 2026/)).toBeVisible();
   });
 
+  describe('after a conversion', () => {
+    const convertedAccount = { includeFromMonth: '2026-11', isPreexisting: false };
+    const convertedLedger = createLedger(
+      {
+        '2026-10': { total: 5000_00 },
+        '2026-11': { checking: 5800_00, debt: 500_00, investment: 9000_00 },
+        '2026-12': { checking: 5100_00, savings: 1000_00 },
+      },
+      {
+        accounts: {
+          total: { archivedFromMonth: '2026-11' },
+          checking: convertedAccount,
+          debt: convertedAccount,
+          investment: { includeFromMonth: '2026-11' },
+          savings: { includeFromMonth: '2026-12', isPreexisting: false },
+        },
+      },
+    );
+
+    test.each([
+      ['checking', /Your earlier totals include it, so its \$5,800 will count as spent in November 2026/],
+      ['debt', /its \$500 will count as saved in November 2026/],
+      ['savings', /It was added as new, so its \$1,000 will count as spent in December 2026/],
+      ['investment', /savings rate\. Archiving keeps its history\.$/],
+    ])('states the effect on saving for %s', async (accountId, expectedText) => {
+      await renderApp({ ledger: convertedLedger, url: `/account/${accountId}` });
+
+      await chooseOption('Delete account');
+
+      expect(screen.getByText(expectedText)).toBeVisible();
+    });
+  });
+
   test('returns to the recalculated list', async () => {
     await openConfirmation();
 

@@ -1,24 +1,53 @@
-import { listStoredBalances } from '@/lib/domain/calculateAccountHistory';
+import { toSignedAmount } from '@/lib/domain/account';
+import { findTotalEndMonth } from '@/lib/domain/accountBounds';
+import { calculateAccountHistory, listStoredBalances } from '@/lib/domain/calculateAccountHistory';
 import { hasOnlyAccount } from '@/lib/domain/deleteAccount';
-import type { Account, MonthEntry } from '@/lib/domain/schema';
+import type { Account, Ledger, Month } from '@/lib/domain/schema';
 import { formatCount } from '@/lib/format/formatCount';
 import { formatList } from '@/lib/format/formatList';
 import { formatMonth } from '@/lib/format/formatMonth';
+import { joinPhrases, type Phrase } from '@/lib/format/phrase';
 
-/** Names everything that deleting `account` removes. */
-export function describeDeletion(account: Account, entries: MonthEntry[]): string {
-  const monthNames = listStoredBalances(account, entries).map(({ month }) => formatMonth(month));
+/** Names everything that deleting `account` removes, and what that does to saving. */
+export function describeDeletion(account: Account, ledger: Ledger): Phrase {
+  const monthNames = listStoredBalances(account, ledger.entries).map(({ month }) => formatMonth(month));
   if (monthNames.length === 0) return 'It has no balances, so your figures stay the same.';
 
   const balancesText =
     monthNames.length === 1
       ? `its balance for ${monthNames[0]}`
       : `its ${monthNames.length} balances from ${monthNames[0]} to ${monthNames.at(-1)}`;
-  const message = `This removes ${balancesText} for good, and recalculates your net worth and savings rate.`;
-
-  const emptiedMonthNames = entries
+  const emptiedMonths = ledger.entries
     .filter((entry) => hasOnlyAccount(entry, account.id))
-    .map(({ month }) => formatMonth(month));
-  if (emptiedMonthNames.length === 0) return message;
-  return `${message} It also removes ${formatCount(emptiedMonthNames.length, 'month')} with no other balance, including pay and notes: ${formatList(emptiedMonthNames)}.`;
+    .map(({ month }) => month);
+  return joinPhrases(
+    [
+      `This removes ${balancesText} for good, and recalculates your net worth and savings rate.`,
+      emptiedMonths.length > 0 &&
+        `It also removes ${formatCount(emptiedMonths.length, 'month')} with no other balance, including pay and notes: ${formatList(emptiedMonths.map(formatMonth))}.`,
+      !account.isPreexisting && describeSavingEffect(account, ledger, emptiedMonths),
+    ],
+    ' ',
+  );
+}
+
+/** The first balance of an account that is not preexisting offsets a total or a transfer, which both remain. */
+function describeSavingEffect(
+  account: Account,
+  { accounts, entries }: Ledger,
+  emptiedMonths: Month[],
+): Phrase | null {
+  const isKept = ({ month }: { month: Month }): boolean => !emptiedMonths.includes(month);
+  const firstStat = calculateAccountHistory(account, entries).find(isKept);
+  if (!firstStat?.amount || firstStat.month === entries.find(isKept)?.month) return null;
+
+  const { month, amount } = firstStat;
+  const effect = toSignedAmount(account.kind, amount) > 0 ? 'spent' : 'saved';
+  return [
+    month === findTotalEndMonth(accounts)
+      ? 'Your earlier totals include it, so its '
+      : 'It was added as new, so its ',
+    { amount: Math.abs(amount) },
+    ` will count as ${effect} in ${formatMonth(month)}.`,
+  ];
 }

@@ -33,21 +33,22 @@ export function isActionAvailable(action: AccountAction, { kind, archivedFromMon
 }
 
 export function useAccountActions(account: Account): AccountActions {
-  const { entries } = useAppSelector(selectLedger);
+  const currentLedger = useAppSelector(selectLedger);
   const { askQuestion, showMenu } = useDialogs();
   const saveChange = useSaveChange();
   const params = { id: account.id };
 
   async function confirmDeletion(): Promise<void> {
     const isArchiveOffered =
-      isActionAvailable('archive', account) && entries.some(({ balances }) => balances[account.id]);
+      isActionAvailable('archive', account) &&
+      currentLedger.entries.some(({ balances }) => balances[account.id]);
     const archiveAnswer = { value: 'archive', label: 'Archive instead' } as const;
     const deleteAnswer = { value: 'delete', label: 'Delete account', variant: 'destructive' } as const;
     const answer = await askQuestion<AccountAction>({
       icon: 'trash-outline',
       title: `Delete ${account.name}?`,
       message: joinPhrases(
-        [describeDeletion(account, entries), isArchiveOffered && 'Archiving keeps its history.'],
+        [describeDeletion(account, currentLedger), isArchiveOffered && 'Archiving keeps its history.'],
         ' ',
       ),
       answers: isArchiveOffered ? [archiveAnswer, deleteAnswer] : [deleteAnswer],

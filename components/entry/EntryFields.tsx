@@ -11,8 +11,8 @@ import { useDeferredRows } from '@/hooks/useDeferredRows';
 import { hasMarketValue, isLiability } from '@/lib/domain/account';
 import type { AccountContext, EntryContext } from '@/lib/domain/getEntryContext';
 
-import { AccountFields } from './AccountFields';
-import { getActiveCorrection } from './accountSchema';
+import { BalanceFields } from './BalanceFields';
+import { getActiveCorrection } from './balanceFieldsSchema';
 import { isBlank } from './amountInput';
 import { AmountRow } from './AmountRow';
 import type { EntryFormApi, EntryValues } from './entrySchema';
@@ -53,7 +53,7 @@ export const EntryFields = memo(function EntryFields({
           <SectionHeading title={title} />
           <RowGroup>
             {contexts.map((context) => (
-              <AccountFields
+              <BalanceFields
                 key={context.account.id}
                 control={control}
                 entryContext={entryContext}

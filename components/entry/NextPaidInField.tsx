@@ -8,8 +8,8 @@ import type { PaidInCorrection } from '@/lib/domain/paidInCorrection';
 import { formatMonth, formatRecentMonth, formatShortMonthName } from '@/lib/format/formatMonth';
 import type { Phrase } from '@/lib/format/phrase';
 
-import type { AccountFieldsProps } from './AccountFields';
-import { getActiveCorrection, getNextPaidInInput } from './accountSchema';
+import type { BalanceFieldsProps } from './BalanceFields';
+import { getActiveCorrection, getNextPaidInInput } from './balanceFieldsSchema';
 import { isBlank } from './amountInput';
 import { PaidInField } from './PaidInField';
 
@@ -19,7 +19,7 @@ export function NextPaidInField({
   context,
   index,
   onSubmitField,
-}: AccountFieldsProps): ReactElement | null {
+}: BalanceFieldsProps): ReactElement | null {
   const formatter = useFormatter();
   const values = useWatch({ control, name: `accounts.${index}` });
   const correction = getActiveCorrection(context, !isBlank(values.balance));

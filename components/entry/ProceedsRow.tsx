@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 import { AmountField } from '@/components/ui/AmountField';
 import { FieldRow } from '@/components/ui/FieldRow';
 
-import type { AccountFieldsProps } from './AccountFields';
+import type { BalanceFieldsProps } from './BalanceFields';
 
 /** Replaces the balance of a sold account, which is 0, with what the sale brought. */
 export function ProceedsRow({
@@ -13,7 +13,7 @@ export function ProceedsRow({
   index,
   onSubmitField,
   children,
-}: AccountFieldsProps & { children: ReactNode }): ReactElement {
+}: BalanceFieldsProps & { children: ReactNode }): ReactElement {
   const { name } = context.account;
   return (
     <Controller

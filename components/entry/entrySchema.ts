@@ -7,10 +7,14 @@ import type { PaidInUpdate } from '@/lib/domain/recordEntry';
 import type { MonthEntry } from '@/lib/domain/schema';
 import type { AmountFormatter } from '@/lib/format/amountFormatter';
 
-import { createAccountSchema, type AccountSchema, type AccountValues } from './accountSchema';
+import {
+  createBalanceFieldsSchema,
+  type BalanceFieldsSchema,
+  type BalanceFieldValues,
+} from './balanceFieldsSchema';
 import { createInputSchema, EMPTY_INPUT, toAmountInput, type AmountInput } from './amountInput';
 
-export type EntryValues = { accounts: AccountValues[]; netIncome: AmountInput; note: string };
+export type EntryValues = { accounts: BalanceFieldValues[]; netIncome: AmountInput; note: string };
 export type ParsedEntry = Pick<MonthEntry, 'balances' | 'netIncome' | 'note'> & {
   paidInUpdates: PaidInUpdate[];
 };
@@ -37,11 +41,11 @@ export function createEntrySchema(
   context: EntryContext,
   formatter: AmountFormatter,
 ): z.ZodType<ParsedEntry, EntryValues> {
-  const accountSchemas = context.accounts.map((account) => createAccountSchema(account, formatter));
+  const balanceSchemas = context.accounts.map((account) => createBalanceFieldsSchema(account, formatter));
   return z
     .object({
       // A tuple gives each account its own schema. Its length is known only at run time.
-      accounts: z.tuple(accountSchemas as [AccountSchema]),
+      accounts: z.tuple(balanceSchemas as [BalanceFieldsSchema]),
       netIncome: createInputSchema('income', formatter.decimalSeparator),
       note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
     })

@@ -1,6 +1,6 @@
 import type { DatedAmount } from '@/lib/domain/getEntryContext';
 import { addMonths, resolveReferenceDay } from '@/lib/domain/month';
-import type { Cents, Month } from '@/lib/domain/schema';
+import type { Balance, Cents, Month } from '@/lib/domain/schema';
 import type { AmountFormatter } from '@/lib/format/amountFormatter';
 import {
   formatCalendarDay,
@@ -52,6 +52,15 @@ export function describePossibleTypo(
     return `That is a tenth of ${monthName}’s amount or less. Is it right?`;
   const isSignMissing = kind === 'total' && reference.amount < 0 && typed.amount > 0;
   return isSignMissing ? `${monthName} was below zero. If this month is too, tap +/−.` : null;
+}
+
+/** Returns a question if a value moves to or from 0 and `paidIn` does not explain it, or else null. */
+export function describeMissingPaidIn({ amount, paidIn }: Balance, previousAmount: Cents): string | null {
+  if (previousAmount > 0 && amount === 0 && (paidIn === null || paidIn > 0))
+    return 'Did you sell it? Switch to “Withdrawn” and enter what you received. Otherwise its whole value counts as a price loss.';
+  if (previousAmount === 0 && amount > 0 && paidIn === null)
+    return 'Did you put money in? Enter it as paid in. Otherwise its whole value counts as a price gain.';
+  return null;
 }
 
 function isTenfold(largerAmount: Cents, smallerAmount: Cents): boolean {

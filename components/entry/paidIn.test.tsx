@@ -120,3 +120,76 @@ describe('recording a sale', () => {
     expect(screen.getByRole('heading', { name: 'This account is not here' })).toBeVisible();
   });
 });
+
+describe('a value that moves to or from 0', () => {
+  async function typeValue(previousAmount, text) {
+    await renderApp({ ledger: createLedger({ '2026-12': { investment: previousAmount } }), url: '/entry' });
+    await typeText('Investment balance', text);
+  }
+
+  test.each([
+    [900_00, '0', /^Did you sell it\?/],
+    [0, '900', /^Did you put money in\?/],
+  ])('shows a question after %i cents for the text "%s"', async (previousAmount, text, expectedQuestion) => {
+    await typeValue(previousAmount, text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedQuestion);
+  });
+
+  test('keeps the question if the proceeds are typed as paid in', async () => {
+    await typeValue(900_00, '0');
+
+    await typeText('Investment paid in', '950');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Did you sell it\?/);
+  });
+
+  test('removes the question once a withdrawal is typed', async () => {
+    await typeValue(900_00, '0');
+
+    await pressButton(/Switch to withdrawn$/);
+    await typeText('Investment withdrawn', '950');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('can be saved without an answer', async () => {
+    await typeValue(900_00, '0');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('January saved')).toBeVisible();
+  });
+});
+
+describe('editing the month of a sale', () => {
+  const saleBalance = { amount: 0, paidIn: -1800_00 };
+  const ledger = createLedger(
+    {
+      '2026-11': { checking: 500_00, investment: 1700_00 },
+      '2026-12': { checking: 2300_00, investment: saleBalance },
+    },
+    { accounts: { investment: { archivedFromMonth: '2027-01' } } },
+  );
+
+  test.each([
+    [{ 'Investment balance': '1700' }, /first reopen it in Accounts/],
+    [{ 'Investment balance': '', 'Investment withdrawn': '' }, /first reopen it in Accounts/],
+    [{ 'Investment withdrawn': '' }, /Enter what you received as withdrawn/],
+  ])('refuses %j', async (fields, expectedMessage) => {
+    const adapters = await renderApp({ ledger });
+
+    await recordMonth('2026-12', fields);
+
+    expect(screen.getByRole('alert', { name: expectedMessage })).toBeVisible();
+    expect(readLatestBalance(adapters)).toEqual(saleBalance);
+  });
+
+  test('stores corrected proceeds', async () => {
+    const adapters = await renderApp({ ledger });
+
+    await recordMonth('2026-12', { 'Investment withdrawn': '1850' });
+
+    expect(readLatestBalance(adapters)).toEqual({ amount: 0, paidIn: -1850_00 });
+  });
+});

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 
-import { GoalForm } from './GoalForm';
+import { GoalEditor } from './GoalEditor';
 import { useRouteGoal } from './goalRoutes';
 
 export function GoalFormScreen(): ReactElement {
   const { id, summary } = useRouteGoal();
   if (id !== undefined && !summary) return <MissingRecordScreen recordType="Goal" />;
-  return <GoalForm key={id} goal={summary?.goal} />;
+  return <GoalEditor key={id} goal={summary?.goal} />;
 }

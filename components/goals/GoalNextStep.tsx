@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { RecordCurrentMonthButton } from '@/components/entry/RecordCurrentMonthButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Footnote } from '@/components/ui/Footnote';
 import { GroupedRow } from '@/components/ui/GroupedRow';
@@ -17,7 +18,6 @@ import { saveLedger } from '@/lib/store/saveThunks';
 import { selectMonthStats } from '@/lib/store/selectors';
 
 import { REASON_CLAUSES } from './goalSentences';
-import { RecordCurrentMonthButton } from './RecordCurrentMonthButton';
 
 /** The explanation or action that a goal's status calls for, if any. */
 export function GoalNextStep({ summary: { goal, status } }: { summary: GoalSummary }): ReactElement | null {

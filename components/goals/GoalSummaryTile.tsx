@@ -16,7 +16,7 @@ import { speakPhrase } from '@/lib/format/phrase';
 
 import { describeGoalItem, describeSavedAmount, describeTarget, formatGoalStatus } from './goalLabels';
 import { GoalRing } from './GoalRing';
-import { openGoal } from './goalRoutes';
+import { navigateToGoal } from './goalRoutes';
 import { TILE_PADDING } from './useTileLayout';
 
 type GoalSummaryTileProps = { summary: GoalSummary; width: number };
@@ -32,7 +32,7 @@ export const GoalSummaryTile = memo(function GoalSummaryTile({
   return (
     <TouchTarget
       label={speakPhrase(describeGoalItem(summary), formatter)}
-      onPress={() => openGoal(summary.goal.id)}
+      onPress={() => navigateToGoal(summary.goal.id)}
       style={[styles.tile, { width, borderColor, backgroundColor: colors.surface }]}
     >
       <View style={styles.ringRow}>

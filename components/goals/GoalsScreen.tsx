@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { RecordCurrentMonthButton } from '@/components/entry/RecordCurrentMonthButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
@@ -21,7 +22,6 @@ import { selectCurrentMonth } from '@/lib/store/selectors';
 
 import { GoalGrid } from './GoalGrid';
 import { describeNextGoal } from './goalSentences';
-import { RecordCurrentMonthButton } from './RecordCurrentMonthButton';
 import { RedeemedSection } from './RedeemedSection';
 
 export function GoalsScreen(): ReactElement {

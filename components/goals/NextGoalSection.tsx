@@ -8,7 +8,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectNextGoal } from '@/lib/store/goalSelectors';
 import { selectSavingsRate } from '@/lib/store/selectors';
 
-import { openGoal } from './goalRoutes';
+import { navigateToGoal } from './goalRoutes';
 import { GoalRow } from './GoalRow';
 import { SetGoalRow } from './SetGoalRow';
 
@@ -29,7 +29,11 @@ export function NextGoalSection(): ReactElement | null {
         }
       />
       <RowGroup>
-        {summary ? <GoalRow summary={summary} onPress={() => openGoal(summary.goal.id)} /> : <SetGoalRow />}
+        {summary ? (
+          <GoalRow summary={summary} onPress={() => navigateToGoal(summary.goal.id)} />
+        ) : (
+          <SetGoalRow />
+        )}
       </RowGroup>
     </>
   );

@@ -6,7 +6,7 @@ import type { RedeemedGoal } from '@/lib/domain/summarizeRedemptions';
 import { formatMonth } from '@/lib/format/formatMonth';
 import { selectCurrentMonth } from '@/lib/store/selectors';
 
-import { openGoal } from './goalRoutes';
+import { navigateToGoal } from './goalRoutes';
 
 export function RedeemedGoalRow({ goal }: { goal: RedeemedGoal }): ReactElement {
   const isUpcoming = goal.redeemedMonth > useAppSelector(selectCurrentMonth);
@@ -18,7 +18,7 @@ export function RedeemedGoalRow({ goal }: { goal: RedeemedGoal }): ReactElement 
       subtitle={`${isUpcoming ? 'Counts' : pastVerb} in ${formatMonth(goal.redeemedMonth)}`}
       value={{ amount: goal.redeemedAmount, isExact: true }}
       trailing={null}
-      onPress={() => openGoal(goal.id)}
+      onPress={() => navigateToGoal(goal.id)}
     />
   );
 }

@@ -19,7 +19,7 @@ import { emphasizeText } from '@/lib/format/phrase';
 import { saveLedger } from '@/lib/store/saveThunks';
 import { selectCurrentMonth, selectLedger } from '@/lib/store/selectors';
 
-import { AmountRow } from './AmountRow';
+import { GoalAmountRow } from './GoalAmountRow';
 import { createRedemptionFormSchema } from './goalFormSchemas';
 import { RedemptionMonthField } from './RedemptionMonthField';
 
@@ -53,7 +53,7 @@ export function RedemptionForm({ goal }: { goal: Goal }): ReactElement {
       footer={<ActionButton label="Save" onPress={handleSubmit(saveRedemption)} />}
     >
       <SummaryText phrase={['What you spent on ', emphasizeText(goal.name), ' still counts as saved.']} />
-      <AmountRow
+      <GoalAmountRow
         control={control}
         name="amount"
         label="Amount spent"

@@ -1,13 +1,13 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View, type Text } from 'react-native';
+import { View } from 'react-native';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { MonthField } from '@/components/ui/MonthField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useAdapters } from '@/hooks/useAdapters';
+import { useHeadingHandle } from '@/components/ui/useHeadingHandle';
 import { useAppSelector } from '@/hooks/useStore';
 import { addMonths } from '@/lib/domain/month';
 import type { Month } from '@/lib/domain/schema';
@@ -29,16 +29,12 @@ export function RedemptionMonthField({
   minMonth,
   isCurrentMonthEntered,
 }: RedemptionMonthFieldProps): ReactElement {
-  const { screenReader } = useAdapters();
   const currentMonth = useAppSelector(selectCurrentMonth);
   const {
     field: { ref, value: month, onChange },
     fieldState: { error },
   } = useController({ control, name: 'month' });
-  const headingRef = useRef<Text>(null);
-  useImperativeHandle(ref, () => ({
-    focus: () => headingRef.current && screenReader.focusElement(headingRef.current),
-  }));
+  const headingRef = useHeadingHandle(ref);
 
   const nextMonth = addMonths(currentMonth, 1);
   const question = isCurrentMonthEntered ? 'Do your balances show it yet?' : 'When do your balances show it?';

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { GoalSummary } from '@/lib/domain/summarizeGoal';
 import { selectGoalSummaries } from '@/lib/store/goalSelectors';
 
-export function openGoal(id: string): void {
+export function navigateToGoal(id: string): void {
   router.navigate({ pathname: '/goal/[id]', params: { id } });
 }
 

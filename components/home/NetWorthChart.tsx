@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChartPoint } from '@/components/chart/chartScale';
+import { describeSeries } from '@/components/chart/describeSeries';
 import { LineChart } from '@/components/chart/LineChart';
 import { SegmentedControl, type Segment } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/layout';
 import type { MonthStat } from '@/lib/domain/calculateMonthStats';
 import { countMonthsBetween } from '@/lib/domain/month';
-import { formatMonth } from '@/lib/format/formatMonth';
 import type { Phrase } from '@/lib/format/phrase';
 
 const SHORTEST_PERIOD = 6;
@@ -25,13 +25,13 @@ type NetWorthChartProps = { monthStats: MonthStat[]; latestStat: MonthStat };
 export function NetWorthChart({ monthStats, latestStat }: NetWorthChartProps): ReactElement {
   const [period, setPeriod] = useState(Infinity);
   const getAge = (stat: MonthStat): number => countMonthsBetween(stat.month, latestStat.month);
-  const visibleStats = monthStats.filter((stat) => getAge(stat) <= period);
+  const points = monthStats.filter((stat) => getAge(stat) <= period).map(toChartPoint);
   const hasPeriods = monthStats.some((stat) => getAge(stat) > SHORTEST_PERIOD);
   return (
     <View style={hasPeriods && styles.withPeriods}>
       <LineChart
-        series={[{ kind: 'area', color: 'accent', points: visibleStats.map(toChartPoint) }]}
-        summary={describeChart(visibleStats[0] ?? latestStat, latestStat)}
+        series={[{ kind: 'area', color: 'accent', points }]}
+        summary={describeSeries('Net worth chart', points)}
       />
       {hasPeriods && (
         <SegmentedControl label="Chart period" segments={PERIODS} value={period} onChange={setPeriod} />
@@ -45,15 +45,6 @@ function toChartPoint({ month, netWorth, change, note }: MonthStat): ChartPoint 
   if (change !== null) details.push(['Change ', { amount: change, isSigned: true }]);
   if (note !== '') details.push(note);
   return { month, value: netWorth, details };
-}
-
-function describeChart(firstStat: MonthStat, lastStat: MonthStat): Phrase {
-  const describeStat = (stat: MonthStat): Phrase => [
-    { amount: stat.netWorth },
-    ` in ${formatMonth(stat.month)}`,
-  ];
-  if (firstStat === lastStat) return ['Net worth chart: ', describeStat(lastStat), '.'];
-  return ['Net worth chart: from ', describeStat(firstStat), ' to ', describeStat(lastStat), '.'];
 }
 
 const styles = StyleSheet.create({

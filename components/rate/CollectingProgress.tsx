@@ -18,7 +18,7 @@ export function CollectingProgress({ entryCount }: { entryCount: number }): Reac
       </View>
       <StepBar completedCount={entryCount} stepCount={MIN_RATE_ENTRY_COUNT} />
       <AppText variant="secondary" color="textMuted">
-        Your savings rate appears once four months are recorded.
+        Your savings rate appears once {MIN_RATE_ENTRY_COUNT} months are recorded.
       </AppText>
     </View>
   );

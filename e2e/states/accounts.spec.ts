@@ -58,6 +58,12 @@ defineState('account-delete', '/account/savings?scenario=demo', (page) =>
 defineState('account-delete-total', '/account/total?scenario=total', (page) =>
   pressButtons(page, 'Account options', 'Delete account'),
 );
+defineState(
+  'account-delete-converted',
+  '/account/savings',
+  (page) => pressButtons(page, 'Account options', 'Delete account'),
+  convertedLedger,
+);
 
 defineState('account-form-new', '/account-form?scenario=demo');
 defineState('account-form-first', '/account-form', undefined, createLedger({}));

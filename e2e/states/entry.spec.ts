@@ -1,6 +1,7 @@
 import { createLedger } from '@/dev/ledgers/createLedger';
 
 import { defineState } from '../support/defineState';
+import { SALE_LEDGER } from '../support/saleLedger';
 import { pressButtons, pressControl, typeText } from '../support/userActions';
 
 for (const scenario of ['empty', 'total', 'extreme', 'large']) {
@@ -75,4 +76,17 @@ defineState(
   '/entry?month=2026-11',
   undefined,
   createLedger({}, { accounts: { checking: { includeFromMonth: '2026-12' } } }),
+);
+
+defineState('entry-zero-value', '/entry?scenario=demo', (page) => typeText(page, 'Index fund balance', '0'));
+
+defineState(
+  'entry-sale-errors',
+  '/entry?month=2026-12',
+  async (page) => {
+    await typeText(page, 'House balance', '300000');
+    await typeText(page, 'House withdrawn', '');
+    await pressButtons(page, 'Save');
+  },
+  SALE_LEDGER,
 );

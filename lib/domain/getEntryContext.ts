@@ -1,4 +1,4 @@
-import { isAccountActive, isLiability, sortAccounts } from './account';
+import { hasMarketValue, isAccountActive, isLiability, sortAccounts } from './account';
 import { findPaidInCorrection, getPaidInStartMonth, type PaidInCorrection } from './paidInCorrection';
 import type { Account, Balance, Cents, Ledger, Month, MonthEntry } from './schema';
 
@@ -15,7 +15,10 @@ export type AccountContext = {
   correction: PaidInCorrection | null;
   /** The month of the next entry, if that entry would carry this balance. */
   carryingMonth: Month | null;
+  /** True if the form records the sale of this account. */
   isSold: boolean;
+  /** True if the account is archived after a sale and has no later balance, so that it must stay at 0. */
+  hasStoredSale: boolean;
 };
 
 export type EntryContext = {
@@ -38,15 +41,20 @@ export function getEntryContext(ledger: Ledger, month: Month, saleAccountId?: st
     const getAmount = (entry: MonthEntry): Cents | null => entry.balances[account.id]?.amount ?? null;
     const isCarriedNext =
       nextEntry && getAmount(nextEntry) === null && isAccountActive(account, nextEntry.month);
+    const storedBalance = storedEntry?.balances[account.id] ?? null;
+    const previousAmount = findFirstAmount(earlierEntries, getAmount);
+    const nextAmount = findFirstAmount(laterEntries, getAmount);
+    const endsAtZero = !nextAmount && (storedBalance ?? previousAmount)?.amount === 0;
     return {
       account,
-      storedBalance: storedEntry?.balances[account.id] ?? null,
-      previousAmount: findFirstAmount(earlierEntries, getAmount),
-      nextAmount: findFirstAmount(laterEntries, getAmount),
+      storedBalance,
+      previousAmount,
+      nextAmount,
       paidInStartMonth: getPaidInStartMonth(entries, account.id, month),
       correction: findPaidInCorrection(entries, account, month),
       carryingMonth: isCarriedNext ? nextEntry.month : null,
       isSold: account.id === saleAccountId,
+      hasStoredSale: endsAtZero && hasMarketValue(account.kind) && account.archivedFromMonth !== null,
     };
   }
 

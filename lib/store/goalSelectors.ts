@@ -1,14 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findNextGoal } from '@/lib/domain/compareGoals';
-import type { Goal } from '@/lib/domain/schema';
 import { summarizeGoal } from '@/lib/domain/summarizeGoal';
 import { summarizeRedemptions } from '@/lib/domain/summarizeRedemptions';
 
-import { selectCurrentMonth, selectMonthStats, selectSavingsRate } from './selectors';
-import type { RootState } from './slices';
-
-const selectGoals = (state: RootState): Goal[] => state.ledger.goals;
+import { selectCurrentMonth, selectGoals, selectMonthStats, selectSavingsRate } from './selectors';
 
 export const selectGoalSummaries = createSelector(
   [selectGoals, selectMonthStats, selectSavingsRate, selectCurrentMonth],

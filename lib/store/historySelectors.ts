@@ -2,10 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { listHistoryYears } from '@/lib/domain/listHistoryYears';
 
-import { selectCurrentMonth, selectMonthStats } from './selectors';
-import type { RootState } from './slices';
+import { selectCurrentMonth, selectGoals, selectMonthStats } from './selectors';
 
 export const selectHistoryYears = createSelector(
-  [selectMonthStats, (state: RootState) => state.ledger.goals, selectCurrentMonth],
+  [selectMonthStats, selectGoals, selectCurrentMonth],
   listHistoryYears,
 );

@@ -14,7 +14,7 @@ async function addGoal(name: string, target: string, startMonth: string) {
   await pressButton('Save');
 }
 
-async function openGoal(name: string) {
+async function openGoalByName(name: string) {
   await openTab('Goals');
   await pressButton(new RegExp(`^${name}, `));
 }
@@ -23,7 +23,7 @@ test('check 6: a goal of 1,200 with 600 saved is estimated 2 months ahead at a r
   await renderApp({ ledger: createGoalLedger([], STEADY_TOTALS, '2027-01') });
   await addGoal('Trip', '1200', '2026-12');
 
-  await openGoal('Trip');
+  await openGoalByName('Trip');
 
   expect(screen.getByText('You have saved $600 since December, with about 2 months to go.')).toBeVisible();
   expect(screen.getByLabelText('Estimated: March 2027')).toBeVisible();
@@ -37,7 +37,7 @@ test('check 7: a goal stays reached after a lower balance', async () => {
 
   await openTab('Home');
   expect(screen.getByText('Your net worth is $1,100, down $800 since December.')).toBeVisible();
-  await openGoal('Bike');
+  await openGoalByName('Bike');
   expect(screen.getByText('You reached this goal in December.')).toBeVisible();
 });
 
@@ -45,7 +45,7 @@ test('check 8: redeemed spending leaves adjusted saving at 0 and is listed in Re
   await renderApp({ ledger: createGoalLedger([], [1000_00, 1400_00, 1800_00, 2200_00]) });
   await addGoal('Laptop', '1000', '2026-10');
 
-  await openGoal('Laptop');
+  await openGoalByName('Laptop');
   await pressButton('Mark redeemed');
   await pressButton('Save');
   await pressButton('Back');

@@ -1,1 +1,1 @@
-export { AccountDetailScreen as default } from '@/components/accounts/AccountDetailScreen';
+export { AccountHistoryScreen as default } from '@/components/accounts/AccountHistoryScreen';

@@ -1,1 +1,1 @@
-export { GoalDetailScreen as default } from '@/components/goals/GoalDetailScreen';
+export { GoalProgressScreen as default } from '@/components/goals/GoalProgressScreen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { openEntry } from '@/components/entry/openEntry';
+import { openEntry } from './openEntry';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatMonthName } from '@/lib/format/formatMonth';

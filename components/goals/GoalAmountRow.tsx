@@ -6,19 +6,19 @@ import { FieldRow } from '@/components/ui/FieldRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Phrase } from '@/lib/format/phrase';
 
-type AmountRowProps<Values extends FieldValues, Output> = {
+type GoalAmountRowProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: Phrase;
 };
 
-export function AmountRow<Values extends FieldValues, Output>({
+export function GoalAmountRow<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
-}: AmountRowProps<Values, Output>): ReactElement {
+}: GoalAmountRowProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },

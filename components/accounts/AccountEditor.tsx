@@ -15,11 +15,11 @@ import { saveLedger } from '@/lib/store/saveThunks';
 import { selectLedger } from '@/lib/store/selectors';
 
 import { AccountFormFields } from './AccountFormFields';
-import { createAccountFormSchema, type AccountFields } from './accountFormSchema';
+import { createAccountFormSchema, type ParsedAccountForm } from './accountFormSchema';
 import { useKindChangeQuestions } from './useKindChangeQuestions';
 
 /** With `isNew`, `account` holds the initial values and is not in the ledger yet. */
-export function AccountForm({ account, isNew }: { account: Account; isNew: boolean }): ReactElement {
+export function AccountEditor({ account, isNew }: { account: Account; isNew: boolean }): ReactElement {
   const currentLedger = useAppSelector(selectLedger);
   const saveChange = useSaveChange();
   const askKindChangeQuestions = useKindChangeQuestions(account);
@@ -35,12 +35,12 @@ export function AccountForm({ account, isNew }: { account: Account; isNew: boole
   });
   const { leaveForm } = useDiscardGuard(formState.isDirty);
 
-  async function addAccount(fields: AccountFields): Promise<void> {
+  async function addAccount(fields: ParsedAccountForm): Promise<void> {
     const updateLedger = (ledger: Ledger): Ledger => upsertAccount(ledger, { ...account, ...fields });
     if (await saveChange(saveLedger(updateLedger), 'Account added')) leaveForm();
   }
 
-  async function updateAccount(fields: AccountFields): Promise<void> {
+  async function updateAccount(fields: ParsedAccountForm): Promise<void> {
     const { isConfirmed, attribution } = await askKindChangeQuestions(fields.kind);
     if (!isConfirmed) return;
     const updateLedger = (ledger: Ledger): Ledger =>
@@ -60,6 +60,6 @@ export function AccountForm({ account, isNew }: { account: Account; isNew: boole
 }
 
 /** The keyboard would cover the errors of the fields below the name. */
-function revealErrors(errors: FieldErrors<AccountFields>): void {
+function revealErrors(errors: FieldErrors<ParsedAccountForm>): void {
   if (!errors.name) Keyboard.dismiss();
 }

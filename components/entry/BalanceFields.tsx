@@ -10,11 +10,12 @@ import { isBlank, type AmountInput } from './amountInput';
 import { AmountRow } from './AmountRow';
 import type { EntryControl, EntryValues } from './entrySchema';
 import { formatNearbyMonth } from './entryText';
+import { MissingPaidInQuestion } from './MissingPaidInQuestion';
 import { NextPaidInField } from './NextPaidInField';
 import { PaidInField } from './PaidInField';
 import { ProceedsRow } from './ProceedsRow';
 
-export type AccountFieldsProps = {
+export type BalanceFieldsProps = {
   control: EntryControl;
   entryContext: EntryContext;
   context: AccountContext;
@@ -23,7 +24,7 @@ export type AccountFieldsProps = {
 };
 
 /** The fields of one account. Each has its own `Controller`, so that a keystroke renders only that field. */
-export function AccountFields(props: AccountFieldsProps): ReactElement {
+export function BalanceFields(props: BalanceFieldsProps): ReactElement {
   const { control, entryContext, context, index, onSubmitField } = props;
   const { month, storedEntry } = entryContext;
   const { account, previousAmount, nextAmount, paidInStartMonth, carryingMonth, isSold } = context;
@@ -57,6 +58,7 @@ export function AccountFields(props: AccountFieldsProps): ReactElement {
           />
         )}
       />
+      {!isSold && !context.hasStoredSale && <MissingPaidInQuestion {...props} />}
       {context.correction && <NextPaidInField {...props} />}
     </>
   );

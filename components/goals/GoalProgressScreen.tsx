@@ -19,7 +19,7 @@ import { useRouteGoal } from './goalRoutes';
 import { describeGoal } from './goalSentences';
 import { RingHeadline } from './RingHeadline';
 
-export function GoalDetailScreen(): ReactElement {
+export function GoalProgressScreen(): ReactElement {
   const currentMonth = useAppSelector(selectCurrentMonth);
   // Keeps a deleted goal rendered during the closing transition.
   const [deletedSummary, setDeletedSummary] = useState<GoalSummary>();

@@ -17,13 +17,13 @@ import type { Goal } from '@/lib/domain/schema';
 import { saveLedger } from '@/lib/store/saveThunks';
 import { selectCurrentMonth } from '@/lib/store/selectors';
 
-import { AmountRow } from './AmountRow';
+import { GoalAmountRow } from './GoalAmountRow';
 import { createGoalFormSchema } from './goalFormSchemas';
 import { GoalPreview } from './GoalPreview';
 import { StartMonthField } from './StartMonthField';
 
 /** Edits `goal`, or adds a goal if it is undefined. */
-export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
+export function GoalEditor({ goal }: { goal?: Goal }): ReactElement {
   const { crypto } = useAdapters();
   const { decimalSeparator, formatInput } = useFormatter();
   const currentMonth = useAppSelector(selectCurrentMonth);
@@ -37,7 +37,7 @@ export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
   const { leaveForm } = useDiscardGuard(formState.isDirty);
   const isRedeemed = goal?.state === 'redeemed';
 
-  async function saveGoal(fields: GoalFields): Promise<void> {
+  async function submitGoal(fields: GoalFields): Promise<void> {
     const saveThunk = saveLedger((ledger) =>
       goal ? editGoal(ledger, goal.id, fields) : addGoal(ledger, crypto.createId(), fields),
     );
@@ -47,7 +47,7 @@ export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
   return (
     <FormScreen
       title={goal ? 'Edit goal' : 'New goal'}
-      footer={<ActionButton label="Save" onPress={handleSubmit(saveGoal)} />}
+      footer={<ActionButton label="Save" onPress={handleSubmit(submitGoal)} />}
     >
       <Surface>
         <Controller
@@ -72,7 +72,7 @@ export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
         <Footnote phrase="This goal is redeemed. To change its target or start month, undo redeeming first." />
       ) : (
         <>
-          <AmountRow control={control} name="target" label="Target amount" />
+          <GoalAmountRow control={control} name="target" label="Target amount" />
           <StartMonthField control={control} />
           <GoalPreview control={control} goal={goal} />
         </>

@@ -22,7 +22,7 @@ import { NoBalanceCard } from './NoBalanceCard';
 import { isActionAvailable, useAccountActions } from './useAccountActions';
 import { useRouteAccount } from './useRouteAccount';
 
-export function AccountDetailScreen(): ReactElement {
+export function AccountHistoryScreen(): ReactElement {
   const account = useRouteAccount();
   return account ? <AccountDetail account={account} /> : <MissingRecordScreen recordType="Account" />;
 }

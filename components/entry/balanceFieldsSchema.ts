@@ -19,15 +19,15 @@ import {
   type AmountInput,
 } from './amountInput';
 
-export type AccountValues = {
+export type BalanceFieldValues = {
   balance: AmountInput;
   paidIn: AmountInput;
   proceeds: AmountInput;
   /** Null until the user changes the suggested figure. */
   nextPaidIn: AmountInput | null;
 };
-type ParsedAccount = { accountId: string; balance: Balance | null; paidInUpdate: PaidInUpdate | null };
-export type AccountSchema = z.ZodType<ParsedAccount, AccountValues>;
+type ParsedBalanceFields = { accountId: string; balance: Balance | null; paidInUpdate: PaidInUpdate | null };
+export type BalanceFieldsSchema = z.ZodType<ParsedBalanceFields, BalanceFieldValues>;
 
 /** Returns the account's correction if the form adds or clears its balance. */
 export function getActiveCorrection(
@@ -40,15 +40,19 @@ export function getActiveCorrection(
 /** Returns what the correction field shows and stores: the user's figure, or else the suggested one. */
 export function getNextPaidInInput(
   correction: PaidInCorrection,
-  { paidIn, nextPaidIn }: AccountValues,
+  { paidIn, nextPaidIn }: BalanceFieldValues,
   formatter: AmountFormatter,
 ): AmountInput {
   const addedPaidIn = readAmount(paidIn, 'paidIn', formatter.decimalSeparator);
   return nextPaidIn ?? toAmountInput(suggestNextPaidIn(correction, addedPaidIn), formatter);
 }
 
-export function createAccountSchema(context: AccountContext, formatter: AmountFormatter): AccountSchema {
-  const { id: accountId, kind } = context.account;
+export function createBalanceFieldsSchema(
+  context: AccountContext,
+  formatter: AmountFormatter,
+): BalanceFieldsSchema {
+  const { account, storedBalance, previousAmount, isSold, hasStoredSale } = context;
+  const { id: accountId, kind } = account;
   const { decimalSeparator } = formatter;
   const amountsSchema = z
     .object({
@@ -57,11 +61,19 @@ export function createAccountSchema(context: AccountContext, formatter: AmountFo
       proceeds: createInputSchema('proceeds', decimalSeparator),
       nextPaidIn: createInputSchema('paidIn', decimalSeparator),
     })
+    .refine(({ balance }) => !hasStoredSale || (balance ?? previousAmount?.amount) === 0, {
+      path: ['balance'],
+      error: 'It was sold, so keep this at 0. To undo the sale, first reopen it in Accounts.',
+    })
+    .refine(({ paidIn }) => !hasStoredSale || !storedBalance?.paidIn || paidIn !== null, {
+      path: ['paidIn'],
+      error: 'It was sold. Enter what you received as withdrawn, or 0.',
+    })
     .refine(({ balance, paidIn }) => balance !== null || paidIn === null, {
       path: ['balance'],
       error: 'Enter the balance too, or clear the amount below.',
     })
-    .refine(({ proceeds }) => proceeds !== null || !context.isSold, {
+    .refine(({ proceeds }) => proceeds !== null || !isSold, {
       path: ['proceeds'],
       error: 'Enter what you received for it, or 0.',
     })
@@ -74,7 +86,7 @@ export function createAccountSchema(context: AccountContext, formatter: AmountFo
     );
 
   return z
-    .custom<AccountValues>()
+    .custom<BalanceFieldValues>()
     .transform((values) => {
       const correction = getActiveCorrection(context, !isBlank(values.balance));
       return {
