@@ -16,10 +16,10 @@ type Answer = { value: boolean; text: string; effect: string };
 
 const START_ANSWERS: Answer[] = [
   { value: true, text: 'Opened then', effect: 'Its first balance counts in your saving.' },
-  { value: false, text: 'Already had it', effect: 'Its first balance doesn’t count in your saving.' },
+  { value: false, text: 'Already had it', effect: 'Its first balance does not count in your saving.' },
 ];
 const STOP_ANSWERS: Answer[] = [
-  { value: true, text: 'Closed then', effect: 'It doesn’t count in later months.' },
+  { value: true, text: 'Closed then', effect: 'It does not count in later months.' },
   { value: false, text: 'Still have it', effect: 'Its last balance is carried over.' },
 ];
 

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createGoal, createLedger } from '@/dev/ledgers/createLedger';
-import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
 import { createPickedFile } from '@/test/support/createFakeFiles';
+import { createLines, listNetWorths, listSavings } from '@/test/support/csvImport';
 import { readStoredState, renderApp, restartApp } from '@/test/support/renderApp';
 import { expectSteadyRate } from '@/test/support/steadySaver';
+import { pressAndroidBack } from '@/test/support/systemEvents';
 import { pressButton, pressControl, typeText } from '@/test/support/userActions';
 
 const NEW_LEDGER = createLedger({}, { accounts: { total: {} } });
@@ -36,6 +38,12 @@ describe('choosing a file', () => {
     await openFile(['Month,Cash', '2026-01,100', '2026-02,1.2.3']);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Row 3, column B: “1.2.3”/);
+  });
+
+  test('does not quote a bad cell while amounts are hidden', async () => {
+    await openFile(createLines('Cash', ['100', '52000x']), NEW_LEDGER, { areAmountsHidden: true });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Row 3, column B: this cell is not an amount/);
   });
 
   test('says how to save a workbook as CSV', async () => {
@@ -70,7 +78,7 @@ describe('preview', () => {
     expect(screen.getByLabelText('File’s total: 3,500 US dollars, matches')).toBeVisible();
   });
 
-  test('warns about the difference when an account is unticked', async () => {
+  test('warns about the difference when an account is deselected', async () => {
     await openFile();
 
     await pressControl('checkbox', 'Import Card');
@@ -119,12 +127,26 @@ describe('preview', () => {
     expect(getNetWorth('100')).toBeVisible();
   });
 
-  test('disables the import while nothing is ticked', async () => {
+  test('disables the import while nothing is selected', async () => {
     await openFile(['Month,Cash', '2026-12,100']);
 
     await pressControl('checkbox', 'Import Cash');
 
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  });
+
+  test('goes back to choosing a file', async () => {
+    await openFile();
+
+    await (Platform.OS === 'android' ? pressAndroidBack() : pressButton('Back'));
+
+    expect(screen.getByRole('button', { name: 'Choose a CSV file' })).toBeVisible();
+  });
+
+  test('says why it keeps a total that the file is far from', async () => {
+    await openFile(LINES, createLedger({ '2026-12': { total: 52000_00 } }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/\$52,000 in December 2026, but .* \$3,500/);
   });
 
   test('asks before discarding answers', async () => {
@@ -170,7 +192,38 @@ describe('importing', () => {
     await pressControl('radio', 'Opened then');
     await pressButton('Import');
 
-    expect(calculateMonthStats(readLedger(adapters))[1].adjustedSaving).toBe(400_00);
+    expect(listSavings(readLedger(adapters))).toEqual([400_00]);
+  });
+
+  test('counts the gain in the typed proceeds as market effect', async () => {
+    const adapters = await openFile(createLines('Cash,House', ['1000,300000', '321300,']));
+
+    await typeText('House sold for', '320000');
+    await pressButton('Import');
+
+    expect(listSavings(readLedger(adapters))).toEqual([300_00]);
+  });
+
+  test('counts an account that the user confirms as part of the total', async () => {
+    const ledger = createLedger({ '2025-12': { total: 700_00 } });
+    const adapters = await openFile(createLines('Cash,Savings', ['1000,5000']), ledger);
+
+    await pressControl('checkbox', 'Savings, Was not in my total');
+    await pressButton('Import');
+
+    expect(listSavings(readLedger(adapters))).toEqual([5300_00]);
+  });
+
+  test('replaces a mismatched total if the user prefers the file', async () => {
+    const adapters = await openFile(
+      createLines('Total', [5000]),
+      createLedger({ '2026-01': { total: 500_00 } }),
+    );
+
+    await pressControl('radio', /^Use the file’s total/);
+    await pressButton('Import');
+
+    expect(listNetWorths(readLedger(adapters))).toEqual([5000_00]);
   });
 
   test('asks before removing a month that has only a total', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PaidInField } from '@/components/entry/PaidInField';
 import { AppText } from '@/components/ui/AppText';
@@ -12,20 +12,13 @@ import { SPACING } from '@/constants/layout';
 import type { PaidInForm } from './usePaidInForm';
 
 export function PaidInQuestions({ form }: { form: PaidInForm }): ReactElement | null {
-  const { control, fields, focusField } = form;
-  if (fields.length === 0) return null;
-
-  function focusNextField(index: number): void {
-    const nextField = fields[index + 1];
-    if (nextField) focusField(nextField.fieldName);
-    else Keyboard.dismiss();
-  }
-
+  const { control, paidInFields, focusNextField } = form;
+  if (paidInFields.length === 0) return null;
   return (
     <>
       <SectionHeading title="What did you pay in?" />
       <RowGroup>
-        {fields.map(({ fieldName, seriesName }, index) => (
+        {paidInFields.map(({ fieldName, seriesName }) => (
           <View key={fieldName} style={styles.row}>
             <AppText variant="row">{seriesName}</AppText>
             <Controller
@@ -38,7 +31,7 @@ export function PaidInQuestions({ form }: { form: PaidInForm }): ReactElement | 
                   period="each month"
                   labelSuffix=" each month"
                   error={fieldState.error?.message}
-                  onSubmit={() => focusNextField(index)}
+                  onSubmit={() => focusNextField(fieldName)}
                 />
               )}
             />

@@ -5,18 +5,20 @@ import { closeScreen } from '@/components/ui/closeScreen';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppSelector } from '@/hooks/useStore';
 import { createImportPlan } from '@/lib/csv/merge/createImportPlan';
 import { createImportPreview } from '@/lib/csv/merge/createImportPreview';
 import type { SeriesChoice } from '@/lib/csv/merge/importPlan';
-import { findActiveTotal } from '@/lib/domain/account';
 import { selectLedger } from '@/lib/store/selectors';
 
 import { BoundQuestions } from './BoundQuestions';
+import { ConversionQuestion } from './ConversionQuestion';
 import { DoneStep } from './DoneStep';
 import { MonthSection } from './MonthSection';
 import { PaidInQuestions } from './PaidInQuestions';
 import { PreviewSummary } from './PreviewSummary';
+import { ProceedsQuestions } from './ProceedsQuestions';
 import { SeriesList } from './SeriesList';
 import { TotalQuestion } from './TotalQuestion';
 import { useImportActions } from './useImportActions';
@@ -33,11 +35,11 @@ export function PreviewStep({ fileName, file, onBack }: NamedFile & { onBack: ()
     () => createImportPreview(ledger, plan, recordSource),
     [ledger, plan, recordSource],
   );
-  const isTotalOnly = findActiveTotal(preview.mergedLedger.accounts) !== undefined;
-  const paidInForm = usePaidInForm(plan, isTotalOnly, saveImport);
+  const paidInForm = usePaidInForm(plan, preview, saveImport);
   const isUpToDate = !preview.hasChanges && !paidInForm.isDirty && preview.problem === null;
   const hasAnswers = plan !== initialPlan || paidInForm.isDirty;
   const { confirmDiscard } = useDiscardGuard(!isImported && !isUpToDate && hasAnswers);
+  useAndroidBack(isImported ? closeScreen : goBack);
 
   function updateChoice(newChoice: SeriesChoice): void {
     const choices = plan.choices.map((choice) => (choice.series === newChoice.series ? newChoice : choice));
@@ -64,9 +66,17 @@ export function PreviewStep({ fileName, file, onBack }: NamedFile & { onBack: ()
       <TotalQuestion
         ledger={ledger}
         plan={plan}
+        mismatch={preview.totalMismatch}
         onChange={(keepsTotal) => setPlan({ ...plan, keepsTotal })}
       />
+      {preview.conversion?.isUnusual && (
+        <ConversionQuestion
+          conversion={preview.conversion}
+          onChange={(outsideTotalNames) => setPlan({ ...plan, outsideTotalNames })}
+        />
+      )}
       <BoundQuestions ledger={ledger} plan={plan} onChange={updateChoice} />
+      <ProceedsQuestions form={paidInForm} />
       <PaidInQuestions form={paidInForm} />
       <SeriesList ledger={ledger} plan={plan} onChange={updateChoice} />
       <MonthSection months={preview.months} omissions={file.omissions} />

@@ -19,7 +19,8 @@ type PreviewSummaryProps = { fileName: string; plan: ImportPlan; preview: Import
 export function PreviewSummary({ fileName, plan, preview }: PreviewSummaryProps): ReactElement {
   const { months } = preview;
   const [firstMonth, lastMonth] = [months[0], months.at(-1)];
-  const totalDifference = describeTotalDifference(months);
+  const keepsMismatchedTotal = plan.keepsTotal && preview.totalMismatch !== null;
+  const totalDifference = keepsMismatchedTotal ? null : describeTotalDifference(months);
   const points = months.map(({ month, netWorth }) => ({ month, value: netWorth, details: [] }));
   return (
     <>

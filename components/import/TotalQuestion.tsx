@@ -2,44 +2,51 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { InlineMessage } from '@/components/ui/InlineMessage';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import type { ImportPlan } from '@/lib/csv/merge/importPlan';
-import { findTotalConflict } from '@/lib/csv/merge/ledgerOverlap';
+import { listAccountChoices, type ImportPlan } from '@/lib/csv/merge/importPlan';
+import type { TotalMismatch } from '@/lib/csv/merge/keepTotal';
+import { findTotalConflict, type TotalConflict } from '@/lib/csv/merge/ledgerOverlap';
 import type { Ledger } from '@/lib/domain/schema';
 import { formatCount } from '@/lib/format/formatCount';
 import { formatList } from '@/lib/format/formatList';
 import { formatMonth } from '@/lib/format/formatMonth';
-import { joinPhrases } from '@/lib/format/phrase';
+import { joinPhrases, type Phrase } from '@/lib/format/phrase';
 
 const TITLE = 'You recorded a single total';
 
-type TotalQuestionProps = { ledger: Ledger; plan: ImportPlan; onChange: (keepsTotal: boolean) => void };
+type TotalQuestionProps = {
+  ledger: Ledger;
+  plan: ImportPlan;
+  mismatch: TotalMismatch | null;
+  onChange: (keepsTotal: boolean) => void;
+};
 
-export function TotalQuestion({ ledger, plan, onChange }: TotalQuestionProps): ReactElement | null {
+export function TotalQuestion({ ledger, plan, mismatch, onChange }: TotalQuestionProps): ReactElement | null {
   const conflict = findTotalConflict(ledger, plan.choices);
-  if (!conflict) return null;
+  if (!conflict && !mismatch) return null;
 
-  const { replacedMonths, removedMonths, lastMonth } = conflict;
-  const consequences = [
-    replacedMonths.length > 0 && `Replaces your total in ${formatCount(replacedMonths.length, 'month')}.`,
-    removedMonths.length > 0 &&
-      `Removes ${formatList(removedMonths.map(formatMonth))}, which the file doesn’t have.`,
-  ];
+  const hasAccounts = listAccountChoices(plan.choices).length > 0;
+  const keepEffect =
+    conflict && !mismatch
+      ? `Adds up the file’s accounts for each missing month until ${formatMonth(conflict.lastMonth)}.`
+      : 'Leaves your total as it is and adds no months to it.';
   return (
     <>
       <SectionHeading title={TITLE} />
+      {mismatch && <InlineMessage tone="warning" phrase={describeMismatch(mismatch)} />}
       <View role="radiogroup" aria-label={TITLE}>
         <RowGroup>
           <ChoiceRow
             title="Keep my total"
-            subtitle={`Adds up the file’s accounts for each missing month until ${formatMonth(lastMonth)}.`}
+            subtitle={keepEffect}
             isChecked={plan.keepsTotal}
             onPress={() => onChange(true)}
           />
           <ChoiceRow
-            title="Use the file’s accounts"
-            subtitle={joinPhrases(consequences, ' ')}
+            title={hasAccounts ? 'Use the file’s accounts' : 'Use the file’s total'}
+            subtitle={conflict ? describeReplacement(conflict) : 'Counts the file as your whole net worth.'}
             isChecked={!plan.keepsTotal}
             onPress={() => onChange(false)}
           />
@@ -47,4 +54,24 @@ export function TotalQuestion({ ledger, plan, onChange }: TotalQuestionProps): R
       </View>
     </>
   );
+}
+
+function describeMismatch({ stored, imported }: TotalMismatch): Phrase {
+  return [
+    'Your total is ',
+    { amount: stored.netWorth },
+    ` in ${formatMonth(stored.month)}, but the file adds up to `,
+    { amount: imported.netWorth },
+    imported.month === stored.month ? '' : ` in ${formatMonth(imported.month)}`,
+    '. They may not cover the same accounts.',
+  ];
+}
+
+function describeReplacement({ replacedMonths, removedMonths }: TotalConflict): Phrase {
+  const effects = [
+    replacedMonths.length > 0 && `Replaces your total in ${formatCount(replacedMonths.length, 'month')}.`,
+    removedMonths.length > 0 &&
+      `Removes ${formatList(removedMonths.map(formatMonth))}, which the file does not have.`,
+  ];
+  return joinPhrases(effects, ' ');
 }

@@ -12,10 +12,12 @@ import { emphasizeText, type Phrase } from '@/lib/format/phrase';
 export function describeImport(
   fileName: string,
   { choices }: ImportPlan,
-  { hasChanges }: ImportPreview,
+  { hasChanges, totalMismatch }: ImportPreview,
 ): Phrase {
   const monthCount = listChoiceMonths(listIncludedChoices(choices)).length;
-  if (monthCount === 0) return `Nothing in ${fileName} is ticked yet.`;
+  if (monthCount === 0) return `Nothing in ${fileName} is selected yet.`;
+  if (!hasChanges && totalMismatch)
+    return `${fileName} does not match your total. Choose below which to use.`;
   if (!hasChanges) return `${fileName} has nothing new, so nothing would change.`;
 
   const accountCount = listAccountChoices(choices).length;

@@ -18,7 +18,7 @@ export function usePickBalanceFile(): () => Promise<Result<NamedFile> | null> {
   const { files } = useAdapters();
   const { askQuestion } = useDialogs();
   const currentMonth = useAppSelector(selectCurrentMonth);
-  const { referenceDay } = useAppSelector(selectSettings);
+  const { referenceDay, areAmountsHidden } = useAppSelector(selectSettings);
 
   return async () => {
     const pickedFile = await pickFileBytes(files);
@@ -26,11 +26,12 @@ export function usePickBalanceFile(): () => Promise<Result<NamedFile> | null> {
     const text = decodeCsv(pickedFile.value.bytes);
     if (!text.ok) return text;
 
-    let file = parseBalanceCsv(text.value, { currentMonth, referenceDay });
+    const options = { currentMonth, referenceDay, areAmountsHidden };
+    let file = parseBalanceCsv(text.value, options);
     if (!file.ok && file.ambiguousDate) {
       const dateOrder = await askQuestion(createDateQuestion(file.ambiguousDate));
       if (!dateOrder) return null;
-      file = parseBalanceCsv(text.value, { currentMonth, referenceDay, dateOrder });
+      file = parseBalanceCsv(text.value, { ...options, dateOrder });
     }
     return file.ok ? { ok: true, value: { fileName: pickedFile.value.name, file } } : file;
   };

@@ -15,6 +15,19 @@ const IRREGULAR_LINES = [
   'Jan 2027,0,0,0,0,0,,',
   'Feb 2027,0,0,0,0,0,,',
 ];
+const SALE_LINES = [
+  'Month,Checking,House,Index fund',
+  '2026-10,1000,300000,20000',
+  '2026-11,321300,,20100',
+  '2026-12,341700,,0',
+];
+const PENSION_LINES = [
+  'month,account,kind,amount,paid_in,net_income',
+  '2026-10,Total,total,7400,,',
+  '2026-11,Total,total,7700,,',
+  '2026-12,Checking,checking,8000,,',
+  '2026-12,Pension,investment,40000,,',
+];
 const EXTREME_LINES = [
   'Month,Joint investment account for the children and their future,Mortgage on the house by the lake in the north,Total',
   '2026-11,,-1,-1',
@@ -62,13 +75,21 @@ defineImportState('match-sheet', 'demo', IRREGULAR_LINES, (page) =>
   pressButtons(page, /^Visa,/, /^Import into/),
 );
 
-defineImportState('total-question', 'collecting', HISTORY_LINES);
+defineImportState('sale', 'empty', SALE_LINES, (page) => scrollToHeading(page, 'Is this right?'));
+defineImportState('sale-error', 'empty', SALE_LINES, async (page) => {
+  await typeText(page, 'House sold for', '-5');
+  await pressButtons(page, 'Import');
+});
+
+defineImportState('outside-total', 'empty', PENSION_LINES);
+defineImportState('total-question', 'collecting', ['Month,Cash', '2026-11,4400', '2026-12,4700']);
+defineImportState('total-mismatch', 'collecting', HISTORY_LINES);
 defineImportState('total-removal', 'collecting', HISTORY_LINES, async (page) => {
   await pressControl(page, 'radio', /^Use the file’s accounts/);
   await pressButtons(page, 'Import');
 });
 defineImportState('nothing-new', 'collecting', ['Month,Total', '2027-01,5000']);
-defineImportState('nothing-ticked', 'empty', ['Month,Cash', '2026-01,100'], (page) =>
+defineImportState('nothing-selected', 'empty', ['Month,Cash', '2026-01,100'], (page) =>
   pressControl(page, 'checkbox', 'Import Cash'),
 );
 

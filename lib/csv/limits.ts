@@ -1,4 +1,4 @@
-import { MAX_ACCOUNT_COUNT } from '@/constants/limits';
+import { APPROXIMATE_BALANCE_LIMIT, MAX_ACCOUNT_COUNT } from '@/constants/limits';
 
 import { CsvError } from './CsvError';
 
@@ -14,5 +14,7 @@ export function checkSeriesCount(seriesCount: number, maxCount: number = MAX_SER
 
 export function checkBalanceCount(balanceCount: number): void {
   if (balanceCount <= MAX_BALANCE_COUNT) return;
-  throw new CsvError('Tallymoon holds about 20,000 balances. Remove some months or accounts from the file.');
+  throw new CsvError(
+    `Tallymoon holds ${APPROXIMATE_BALANCE_LIMIT}. Remove some months or accounts from the file.`,
+  );
 }

@@ -46,6 +46,62 @@ describe('dates', () => {
     expect(parseIncluded(['Date,Cash', `"${date}",1`])).toEqual({ Cash: { '2026-03': 1_00 } });
   });
 
+  const createDateLines = (header, dates) => [`${header},Cash`, ...dates.map((date) => `${date},1`)];
+
+  test.each([
+    [
+      ['2025,Nov', ',Dec', ',Jan'],
+      ['2025-11', '2025-12', '2026-01'],
+    ],
+    [
+      ['2026,Jan', ',Dec', ',Nov'],
+      ['2025-11', '2025-12', '2026-01'],
+    ],
+    [
+      ['2025,10', ',1', ',4'],
+      ['2025-10', '2026-01', '2026-04'],
+    ],
+    [
+      ['2026,Jan', ',Feb', ',Nov'],
+      ['2026-01', '2026-02', '2026-11'],
+    ],
+    [
+      ['2025,Jan', ',Dec', '2026,Jan', ',Dec'],
+      ['2025-01', '2025-12', '2026-01', '2026-12'],
+    ],
+  ])('continues the year in %j', (dates, expected) => {
+    expect(Object.keys(parseIncluded(createDateLines('Year,Month', dates)).Cash)).toEqual(expected);
+  });
+
+  test.each([
+    [['Nov 15', 'Dec 15', 'Jan 15']],
+    [['Jan 25', 'Dec 25', 'Nov 25']],
+    [['Sep 01', 'Oct 01']],
+    [['Sep 30', 'Oct 31']],
+    [['Sep 26', 'Oct 24']],
+  ])('rejects the days without a year in %j', (dates) => {
+    const { error } = parseCsv(createDateLines('Date', dates));
+
+    expect(error).toContain(`Row 2, column A: “${dates[0]}” could end in a day or a year.`);
+  });
+
+  test.each([
+    [
+      ['Dec 25', 'Jan 26'],
+      ['2025-12', '2026-01'],
+    ],
+    [
+      ['Dec 15', 'Dec 26'],
+      ['2015-12', '2026-12'],
+    ],
+    [
+      ["Sep '15", "Oct '15"],
+      ['2015-09', '2015-10'],
+    ],
+  ])('reads the two-digit years in %j', (dates, expected) => {
+    expect(Object.keys(parseIncluded(createDateLines('Date', dates)).Cash)).toEqual(expected);
+  });
+
   const AMBIGUOUS_LINES = ['Date,Cash', '02/03/2026,100', '03/04/2026,200', '04/05/2026,300'];
 
   test('returns both meanings of an ambiguous date', () => {
@@ -154,14 +210,14 @@ describe('amounts', () => {
   });
 
   test.each([
-    [['100', '1.2.3', '300'], '“1.2.3” isn’t an amount. A comma, point or space is in the wrong place.'],
-    [['1.50', '1,23', '2.50'], '“1,23” isn’t an amount. The other amounts have a decimal point.'],
-    [['1.50', '1.234'], '“1.234” isn’t an amount. Use at most two decimal places.'],
+    [['100', '1.2.3', '300'], '“1.2.3” is not an amount. A comma, point or space is in the wrong place.'],
+    [['1.50', '1,23', '2.50'], '“1,23” is not an amount. The other amounts have a decimal point.'],
+    [['1.50', '1.234'], '“1.234” is not an amount. Use at most two decimal places.'],
     [
       ['1', '#REF!', '#REF!', '#REF!'],
-      '“#REF!” isn’t an amount. Use digits only, without letters or other signs.',
+      '“#REF!” is not an amount. Use digits only, without letters or other signs.',
     ],
-    [['1', '2k', '3k', '4k'], '“2k” isn’t an amount. Use digits only, without letters or other signs.'],
+    [['1', '2k', '3k', '4k'], '“2k” is not an amount. Use digits only, without letters or other signs.'],
   ])('names the bad cell in %j', (cells, expected) => {
     expect(parseCsv(createLines(cells))).toEqual({ ok: false, error: `Row 3, column B: ${expected}` });
   });
@@ -175,7 +231,12 @@ describe('errors', () => {
     ['a bad first date', ['Month,Cash', 'Jna 2026,1', 'Feb 2026,2'], 'Row 2, column A: “Jna 2026”'],
     ['a bad last date', ['Month,Cash', '2026-01-31,1', '2026-02-30,2'], 'Row 3, column A: “2026-02-30”'],
     ['a missing date', ['Month,Cash', '2026-01,1', ',2', '2026-03,3'], 'Row 3, column A: an empty cell'],
-    ['months without a year', ['Month,Cash', 'Jan,1', 'Feb,2'], '“Jan” isn’t a date. Write it with its year'],
+    [
+      'months without a year',
+      ['Month,Cash', 'Jan,1', 'Feb,2'],
+      '“Jan” is not a date. Write it with its year',
+    ],
+    ['an ordinal day without a year', ['Date,Cash', 'Sep 25th,1'], '“Sep 25th” is not a date'],
     ['a date before 1970', ['Month,Cash', '1969-12,1'], '“1969-12” is before 1970'],
     ['a transposed bad cell', ['Account,2026-01,2026-02', 'Cash,1,x'], 'Row 2, column C: “x”'],
     ['an unquoted comma', ['Month,Cash', '2026-01,1,200'], 'Row 2, column C: “200” has no heading'],

@@ -1,3 +1,4 @@
+import { checkShortYears } from '@/lib/csv/layout/checkShortYears';
 import { collectLongReadings, collectWideReadings } from '@/lib/csv/layout/collectReadings';
 import { findDatedRows } from '@/lib/csv/layout/findDatedRows';
 import { findLayout } from '@/lib/csv/layout/findLayout';
@@ -8,8 +9,13 @@ import { getColumn, parseRows } from '@/lib/csv/rows/parseRows';
 import { buildSeries } from '@/lib/csv/series/buildSeries';
 import { findWarnings } from '@/lib/csv/series/findWarnings';
 import { correctKindBySign } from '@/lib/csv/series/guessAccountKind';
-import { selectMonthlyRows } from '@/lib/csv/series/parseReadings';
-import { hasSignedAmounts, removeZeroMonths, selectIncludedSeries } from '@/lib/csv/series/selectSeries';
+import { findMonthlyRows } from '@/lib/csv/series/parseReadings';
+import {
+  hasSignedAmounts,
+  markIncludedSeries,
+  markUnnamedTotal,
+  removeZeroMonths,
+} from '@/lib/csv/series/includedSeries';
 import type { BalanceFile } from '@/lib/csv/series/series';
 import type { Month } from '@/lib/domain/schema';
 import { formatMonth } from '@/lib/format/formatMonth';
@@ -17,7 +23,12 @@ import { formatMonth } from '@/lib/format/formatMonth';
 import { CsvError } from './CsvError';
 import { findExportFormat } from './exportFormat';
 
-type ParseOptions = { currentMonth: Month; referenceDay: number; dateOrder?: DateOrder };
+type ParseOptions = {
+  currentMonth: Month;
+  referenceDay: number;
+  dateOrder?: DateOrder;
+  areAmountsHidden?: boolean;
+};
 
 export type ParseResult =
   | ({ ok: true } & BalanceFile)
@@ -29,8 +40,8 @@ export function parseBalanceCsv(text: string, options: ParseOptions): ParseResul
   try {
     return parseTable(findTable(parseRows(text)), options);
   } catch (error) {
-    if (error instanceof CsvError) return { ok: false, error: error.message };
-    throw error;
+    if (!(error instanceof CsvError)) throw error;
+    return { ok: false, error: options.areAmountsHidden ? error.maskedMessage : error.message };
   }
 }
 
@@ -45,6 +56,7 @@ function parseTable(table: Table, { currentMonth, referenceDay, dateOrder }: Par
     const error = `The date “${ambiguousDate.text}” could have the day or the month first.`;
     return { ok: false, error, ambiguousDate };
   }
+  checkShortYears(table, daysByCell, currentMonth);
 
   const { datedRows, skippedIndexes } = findDatedRows(table, daysByCell, isLong);
   const fileReadings = isLong
@@ -52,13 +64,13 @@ function parseTable(table: Table, { currentMonth, referenceDay, dateOrder }: Par
     : collectWideReadings(table, layout, datedRows);
   const allReadings = fileReadings.map((readings) => ({
     ...readings,
-    rows: selectMonthlyRows(readings.rows, referenceDay).filter(({ month }) => month <= currentMonth),
+    rows: findMonthlyRows(readings.rows, referenceDay).filter(({ month }) => month <= currentMonth),
   }));
 
   const { series: parsedSeries, netIncome } = buildSeries({ table, exportFormat, allReadings });
   const { series, zeroMonths } = exportFormat
     ? { series: parsedSeries, zeroMonths: [] }
-    : removeZeroMonths(selectIncludedSeries(parsedSeries));
+    : removeZeroMonths(markIncludedSeries(markUnnamedTotal(parsedSeries)));
   if (series.length === 0) throw new CsvError('Every month in this file is empty, zero or in the future.');
 
   const futureMonths = datedRows.map(({ month }) => month).filter((month) => month > currentMonth);

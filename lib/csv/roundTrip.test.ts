@@ -4,11 +4,10 @@ import { SELECTABLE_ACCOUNT_KINDS } from '@/constants/accountKinds';
 import { createDemoLedger } from '@/dev/ledgers/createDemoLedger';
 import { createAccount, createEntry, createLedger } from '@/dev/ledgers/createLedger';
 import { allowsNegativeAmount, hasMarketValue, toNameKey } from '@/lib/domain/account';
-import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
 import { findLedgerViolation } from '@/lib/domain/findLedgerViolation';
 import { addMonths } from '@/lib/domain/month';
 import { ledgerSchema } from '@/lib/domain/schema';
-import { previewImport } from '@/test/support/csvImport';
+import { listNetWorths, listSavings, previewImport } from '@/test/support/csvImport';
 
 import { formatBalanceCsv, formatSpreadsheetCsv } from './formatCsv';
 
@@ -90,7 +89,6 @@ function archiveAccounts(ledger) {
 const anyLedgerArbitrary = fc.oneof(ledgerArbitrary, ledgerArbitrary.map(archiveAccounts));
 
 const importText = (text) => previewImport(NEW_LEDGER, text).mergedLedger;
-const listStats = (ledger, field) => calculateMonthStats(ledger).map((stat) => stat[field]);
 
 function listFigures({ accounts, entries }) {
   return entries.map(({ month, netIncome, balances }) => ({
@@ -117,7 +115,7 @@ test('the spreadsheet export restores every net worth', () => {
     fc.property(anyLedgerArbitrary, fc.constantFrom('.', ','), (ledger, decimalSeparator) => {
       const importedLedger = importText(formatSpreadsheetCsv(ledger, decimalSeparator));
 
-      expect(listStats(importedLedger, 'netWorth')).toEqual(listStats(ledger, 'netWorth'));
+      expect(listNetWorths(importedLedger)).toEqual(listNetWorths(ledger));
     }),
   );
 });
@@ -158,6 +156,45 @@ describe.each(EXPORTS)('%s', (_name, formatCsv) => {
     );
   });
 
+  test('reports changes exactly if the merged ledger differs', () => {
+    fc.assert(
+      fc.property(anyLedgerArbitrary, anyLedgerArbitrary.map(formatCsv), (ledger, text) => {
+        const { mergedLedger, hasChanges } = previewImport(ledger, text);
+
+        expect(hasChanges).toBe(JSON.stringify(mergedLedger) !== JSON.stringify(ledger));
+      }),
+    );
+  });
+
+  test('restores a carried loan', () => {
+    const ledger = createLedger({
+      '2026-01': { checking: 1000_00, debt: 20000_00 },
+      '2026-02': { checking: 1300_00 },
+      '2026-03': { checking: 1600_00 },
+    });
+
+    expect(listNetWorths(importText(formatCsv(ledger)))).toEqual([-19000_00, -18700_00, -18400_00]);
+  });
+
+  test('restores the saving with an account that was outside the total', () => {
+    const ledger = createLedger(
+      {
+        '2026-01': { total: 7400_00 },
+        '2026-02': { total: 7700_00 },
+        '2026-03': { checking: 8000_00, investment: 40000_00 },
+      },
+      {
+        accounts: {
+          total: { archivedFromMonth: '2026-03' },
+          checking: { includeFromMonth: '2026-03', isPreexisting: false },
+          investment: { includeFromMonth: '2026-03' },
+        },
+      },
+    );
+
+    expect(listSavings(importText(formatCsv(ledger)))).toEqual([300_00, 300_00]);
+  });
+
   test('restores the saving across a converted total and an archived account', () => {
     const converted = { includeFromMonth: '2026-02', isPreexisting: false };
     const ledger = createLedger(
@@ -178,20 +215,12 @@ describe.each(EXPORTS)('%s', (_name, formatCsv) => {
       },
     );
 
-    expect(listStats(importText(formatCsv(ledger)), 'adjustedSaving')).toEqual([
-      null,
-      300_00,
-      300_00,
-      300_00,
-      300_00,
-    ]);
+    expect(listSavings(importText(formatCsv(ledger)))).toEqual([300_00, 300_00, 300_00, 300_00]);
   });
 });
 
 test('the balance export restores the saving of the demo ledger without its goals', () => {
   const ledger = { ...createDemoLedger('2027-01'), goals: [] };
 
-  expect(listStats(importText(formatBalanceCsv(ledger)), 'adjustedSaving')).toEqual(
-    listStats(ledger, 'adjustedSaving'),
-  );
+  expect(listSavings(importText(formatBalanceCsv(ledger)))).toEqual(listSavings(ledger));
 });

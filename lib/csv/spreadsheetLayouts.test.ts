@@ -89,16 +89,20 @@ describe('names', () => {
       'Income',
       'Card limit',
     ],
-  ])('starts %s unticked', (name) => {
+    ...['Credit score', 'FICO', 'vs last month', 'Monthly +/-', 'Variance', 'Variation', 'Movement'],
+    ...['Progress', 'Cash flow', 'Surplus', 'Bonus', 'Projected', 'Forecast', '12 month average'],
+    ...['Rolling avg', 'Gain since start', 'Years to FI', 'Invested this month', 'Einkommen', 'Gehalt'],
+    ...['Net position', 'Net value', 'Overall'],
+  ])('starts %s deselected', (name) => {
     expect(parseNames(`Cash,${name}`)).toEqual(['Cash']);
   });
 
-  test.each(['Savings', 'Savings 4.5%', 'Growth fund', 'Fixed rate bond', 'Total Stock Market', '529', '💰'])(
-    'starts %s ticked',
-    (name) => {
-      expect(parseNames(`Cash,${name}`)).toContain(name);
-    },
-  );
+  test.each([
+    ...['Savings', 'Savings 4.5%', 'Growth fund', 'Fixed rate bond', 'Total Stock Market', '529', '💰'],
+    ...['Bonus saver', '12 month bond', 'Rent deposit', 'Gehaltskonto'],
+  ])('starts %s selected', (name) => {
+    expect(parseNames(`Cash,${name}`)).toContain(name);
+  });
 
   test('includes a total if there is no account', () => {
     expect(parseNames('Net worth,Change')).toEqual(['Net worth']);
@@ -141,6 +145,18 @@ describe('kinds', () => {
     expect(parseIncluded([`Month,${name}`, `2026-01,${amount}`], 'kind')).toEqual({ [name]: expected });
   });
 
+  describe.each([
+    ['debt', ['Overdraft', 'Taxes owed', 'Owed to Dad', 'Student finance', 'Klarna', 'Car lease']],
+    ['credit_card', ['Barclaycard', 'Creditcard', 'Discover']],
+    ['investment', ['Retirement savings', 'Roth401k', 'TSP']],
+    ['savings', ['Discover savings', 'Lease deposit']],
+    ['checking', ['Owed to me', 'Giftcard']],
+  ])('%s', (expected, names) => {
+    test.each(names)('is the guess for %s', (name) => {
+      expect(parseIncluded([`Month,${name}`, '2026-01,5'], 'kind')).toEqual({ [name]: expected });
+    });
+  });
+
   test('takes a positive loan as an asset if the total adds it to negative debts', () => {
     const lines = ['Month,Loan to Sam,Mortgage,Total', '2026-01,500,-200,300'];
 
@@ -174,6 +190,7 @@ describe('kinds', () => {
 
 test.each([
   ['two currencies', ['Month,A,B', '2026-01,$1,€2'], 'amounts in $ and €'],
+  ['two currencies in the names', ['Month,Checking (USD),Konto EUR,Bob', '2026-01,1,2,5'], 'in USD and EUR.'],
   ['a repeated date', ['Month,A', '2026-01,1', '2026-01,2'], 'Row 3 gives A a second amount'],
   [
     'two spellings of a name',

@@ -3,6 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { createImportPlan } from '@/lib/csv/merge/createImportPlan';
 import { createImportPreview } from '@/lib/csv/merge/createImportPreview';
 import { parseBalanceCsv } from '@/lib/csv/parseBalanceCsv';
+import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
+import { findLedgerViolation } from '@/lib/domain/findLedgerViolation';
+import { addMonths } from '@/lib/domain/month';
+
+/** Prefixes `header` and `rows` with a column of consecutive months. */
+export function createLines(header, rows, firstMonth = '2026-01') {
+  return [`Month,${header}`, ...rows.map((row, index) => `${addMonths(firstMonth, index)},${row}`)];
+}
 
 /** Parses a text or a list of lines in January 2027, with the last day of the month as the reference day. */
 export function parseCsv(lines, options = {}) {
@@ -27,4 +35,21 @@ export function previewImport(ledger, lines, { answers = {}, ...planOverrides } 
   const choices = plan.choices.map((choice) => ({ ...choice, ...answers[choice.series.name] }));
   const source = { createId: randomUUID, timestamp: '2027-01-08T10:00:00.000Z' };
   return createImportPreview(ledger, { ...plan, choices, ...planOverrides }, source);
+}
+
+/** Returns the merged ledger, and fails the test if it is invalid. */
+export function importLines(ledger, lines, options = {}) {
+  const { mergedLedger } = previewImport(ledger, lines, options);
+  expect(findLedgerViolation(mergedLedger)).toBeNull();
+  return mergedLedger;
+}
+
+export function listNetWorths(ledger) {
+  return calculateMonthStats(ledger).map(({ netWorth }) => netWorth);
+}
+
+export function listSavings(ledger) {
+  return calculateMonthStats(ledger)
+    .slice(1)
+    .map(({ adjustedSaving }) => adjustedSaving);
 }

@@ -1,7 +1,7 @@
 import { isTextCell } from '@/lib/csv/rows/amountCells';
 import { isHeader, toLabel } from '@/lib/csv/rows/labels';
 import { getColumn, type Row } from '@/lib/csv/rows/parseRows';
-import { SIDE_LABEL } from '@/lib/csv/series/selectSeries';
+import { SIDE_LABEL } from '@/lib/csv/series/includedSeries';
 
 import type { Table } from './table';
 

@@ -23,7 +23,7 @@ export function describeColumn({ isTransposed }: Table, columnIndex: number): st
   return describeRow({ isTransposed: !isTransposed }, columnIndex);
 }
 
-/** Creates an error such as `Row 3, column B: “1.2.3” isn’t an amount.`, with the position in the file. */
+/** Creates an error such as `Row 3, column B: “1.2.3” is not an amount.`, with the position in the file. */
 export function createCellError(
   { rows, isTransposed }: Pick<Table, 'rows' | 'isTransposed'>,
   rowIndex: number,
@@ -31,19 +31,18 @@ export function createCellError(
   predicate: string,
 ): CsvError {
   const [fileRowIndex, fileColumnIndex] = isTransposed ? [columnIndex, rowIndex] : [rowIndex, columnIndex];
+  const position = `Row ${fileRowIndex + 1}, column ${toColumnLetters(fileColumnIndex)}`;
   const cell = rows[rowIndex]?.[columnIndex] ?? '';
+  if (cell === '') return new CsvError(`${position}: an empty cell ${predicate}`);
   const quote = cell.length > MAX_QUOTE_LENGTH ? `${cell.slice(0, MAX_QUOTE_LENGTH)}…` : cell;
-  const subject = cell === '' ? 'an empty cell' : `“${quote}”`;
-  return new CsvError(
-    `Row ${fileRowIndex + 1}, column ${toColumnLetters(fileColumnIndex)}: ${subject} ${predicate}`,
-  );
+  return new CsvError(`${position}: “${quote}” ${predicate}`, `${position}: this cell ${predicate}`);
 }
 
 export function createDateError(
   table: Pick<Table, 'rows' | 'isTransposed' | 'dateIndex'>,
   rowIndex: number,
 ): CsvError {
-  const predicate = 'isn’t a date. Write it with its year, like 2026-01-31 or Jan 2026.';
+  const predicate = 'is not a date. Write it with its year, like 2026-01-31 or Jan 2026.';
   return createCellError(table, rowIndex, table.dateIndex, predicate);
 }
 

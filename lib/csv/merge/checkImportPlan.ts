@@ -19,22 +19,22 @@ import { listAccountMonths, listBalanceMonths } from './ledgerOverlap';
 
 /** Returns why the included `choices` cannot be imported, as a message for the user, or null if they can. */
 export function findPlanProblem(choices: SeriesChoice[], mergedLedger: Ledger): string | null {
-  if (choices.length === 0) return 'Tick at least one account.';
-  if (choices.filter(({ kind }) => kind === 'total').length > 1) return 'Tick only one total.';
+  if (choices.length === 0) return 'Select at least one account.';
+  if (choices.filter(({ kind }) => kind === 'total').length > 1) return 'Select only one total.';
   const sharedAccount = mergedLedger.accounts.find(
     ({ id }) => choices.filter(({ accountId }) => accountId === id).length > 1,
   );
-  if (sharedAccount) return `Two accounts in the file go into ${sharedAccount.name}. Change or untick one.`;
+  if (sharedAccount) return `Two accounts in the file go into ${sharedAccount.name}. Change or deselect one.`;
   const excessCount = mergedLedger.accounts.length - MAX_ACCOUNT_COUNT;
   if (excessCount > 0)
-    return `Tallymoon holds up to ${MAX_ACCOUNT_COUNT} accounts. Untick ${excessCount} of the new ones.`;
+    return `Tallymoon holds up to ${MAX_ACCOUNT_COUNT} accounts. Deselect ${excessCount} of the new ones.`;
 
   for (const choice of choices.filter(({ kind }) => !allowsNegativeAmount(kind))) {
     const { name, amounts } = choice.series;
     const month = Object.keys(amounts).find((key) => toStoredAmount(choice, amounts[key] ?? 0) < 0);
     if (!month) continue;
     const state = isLiability(choice.kind) ? 'in credit' : 'below zero';
-    return `${name} is ${state} in ${formatMonth(month)}, which the kind “${ACCOUNT_KINDS[choice.kind].label}” can’t be. Change its kind or untick it.`;
+    return `${name} is ${state} in ${formatMonth(month)}, which the kind “${ACCOUNT_KINDS[choice.kind].label}” cannot be. Change its kind or deselect it.`;
   }
   return null;
 }
@@ -73,5 +73,5 @@ function describeEarlierTotals({ file, choices }: ImportPlan): string | null {
   if (!total || !firstMonth) return null;
   const monthCount = Object.keys(total.amounts).filter((month) => month < firstMonth).length;
   if (monthCount === 0) return null;
-  return `Tick ${total.name} below to add ${formatCount(monthCount, 'earlier month')} with only a total.`;
+  return `Select ${total.name} below to add ${formatCount(monthCount, 'earlier month')} with only a total.`;
 }

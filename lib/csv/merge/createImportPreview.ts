@@ -3,10 +3,14 @@ import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
 import { CENTS_PER_UNIT } from '@/lib/domain/cents';
 import type { Cents, Ledger, Month } from '@/lib/domain/schema';
 
+import { dropObsoleteAnswers } from './applyBounds';
 import { findPlanProblem, listPlanWarnings } from './checkImportPlan';
 import { listChoiceMonths, listIncludedChoices, type ImportPlan } from './importPlan';
+import { findTotalMismatch, type TotalMismatch } from './keepTotal';
 import type { RecordSource } from './mergeEntries';
 import { mergeImport } from './mergeImport';
+import { findNewConversion, type Conversion } from './outsideAccounts';
+import { listSales, type Sale } from './trades';
 
 export type MonthPreview = {
   month: Month;
@@ -24,13 +28,16 @@ export type ImportPreview = {
   /** The months of the file and any other month that changes, oldest first. */
   months: MonthPreview[];
   hasChanges: boolean;
+  totalMismatch: TotalMismatch | null;
+  conversion: Conversion | null;
+  sales: Sale[];
   /** Why the plan cannot be imported, as a message for the user. */
   problem: string | null;
   warnings: string[];
 };
 
 export function createImportPreview(ledger: Ledger, plan: ImportPlan, source: RecordSource): ImportPreview {
-  const choices = listIncludedChoices(plan.choices);
+  const choices = dropObsoleteAnswers(ledger, listIncludedChoices(plan.choices));
   const mergedLedger = mergeImport(ledger, plan, source);
   const fileMonths = new Set(listChoiceMonths(choices));
   const fileTotals = findFileTotal(plan.file.series)?.amounts ?? {};
@@ -54,10 +61,14 @@ export function createImportPreview(ledger: Ledger, plan: ImportPlan, source: Re
       differsFromFileTotal: fileTotal !== null && Math.abs(fileTotal - netWorth) > tolerance,
     };
   });
+  const hasAccountChanges = JSON.stringify(mergedLedger.accounts) !== JSON.stringify(ledger.accounts);
   return {
     mergedLedger,
     months: allMonths.filter(({ isInFile, status }) => isInFile || status === 'changed'),
-    hasChanges: allMonths.some(({ status }) => status !== 'unchanged'),
+    hasChanges: hasAccountChanges || allMonths.some(({ status }) => status !== 'unchanged'),
+    totalMismatch: findTotalMismatch(ledger, choices),
+    conversion: findNewConversion(ledger, mergedLedger),
+    sales: listSales(ledger, { ...plan, choices }),
     problem: findPlanProblem(choices, mergedLedger),
     warnings: listPlanWarnings(ledger, plan),
   };

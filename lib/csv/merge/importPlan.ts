@@ -17,13 +17,17 @@ export type SeriesChoice = {
   /** True if the account was closed where its amounts stop; otherwise its last balance is carried. */
   isClosed: boolean;
   monthlyPaidIn: Cents | null;
+  /** What the sale of an investment or property brought; null means its last value. */
+  proceeds: Cents | null;
 };
 
 export type ImportPlan = {
   file: BalanceFile;
   choices: SeriesChoice[];
-  /** True if stored totals stay, and the file's accounts are summed up to the last of them. */
+  /** True if stored totals stay where the file overlaps or contradicts them. */
   keepsTotal: boolean;
+  /** The names of the accounts that the total before them did not include; null until the user answers. */
+  outsideTotalNames: string[] | null;
 };
 
 export function createChoice(file: BalanceFile, series: Series, account: Account | undefined): SeriesChoice {
@@ -35,6 +39,7 @@ export function createChoice(file: BalanceFile, series: Series, account: Account
     isOpened: false,
     isClosed: false,
     monthlyPaidIn: null,
+    proceeds: null,
   };
 }
 

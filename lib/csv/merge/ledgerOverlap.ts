@@ -3,6 +3,8 @@ import type { Account, Ledger, Month } from '@/lib/domain/schema';
 
 import { listAccountChoices, listChoiceMonths, type SeriesChoice } from './importPlan';
 
+export type TotalConflict = { replacedMonths: Month[]; removedMonths: Month[]; lastMonth: Month };
+
 export function listBalanceMonths({ entries }: Ledger, accountId: string | null | undefined): Month[] {
   return accountId ? entries.filter(({ balances }) => balances[accountId]).map(({ month }) => month) : [];
 }
@@ -13,15 +15,18 @@ export function listAccountMonths({ accounts, entries }: Ledger): Month[] {
   return entries.filter(({ balances }) => !total || !balances[total.id]).map(({ month }) => month);
 }
 
+/** Returns the months with a stored or imported account balance, oldest first. */
+export function listMergedMonths(ledger: Ledger, choices: SeriesChoice[]): Month[] {
+  const fileMonths = listChoiceMonths(listAccountChoices(choices));
+  return [...new Set([...fileMonths, ...listAccountMonths(ledger)])].sort();
+}
+
 export function findTotal(accounts: Account[]): Account | undefined {
   return accounts.find(({ kind }) => kind === 'total');
 }
 
 /** Returns the months with a stored total that the file's accounts would replace, or remove for lack of amounts. */
-export function findTotalConflict(
-  ledger: Ledger,
-  choices: SeriesChoice[],
-): { replacedMonths: Month[]; removedMonths: Month[]; lastMonth: Month } | null {
+export function findTotalConflict(ledger: Ledger, choices: SeriesChoice[]): TotalConflict | null {
   const fileMonths = listChoiceMonths(listAccountChoices(choices));
   const [firstMonth] = fileMonths;
   const total = findTotal(ledger.accounts);
@@ -41,7 +46,7 @@ export function findPartialChoices(
   choices: SeriesChoice[],
 ): { startingLate: SeriesChoice[]; stoppingEarly: SeriesChoice[] } {
   const accountChoices = listAccountChoices(choices);
-  const allMonths = [...listChoiceMonths(accountChoices), ...listAccountMonths(ledger)].sort();
+  const allMonths = listMergedMonths(ledger, choices);
 
   const startingLate = accountChoices.filter(({ series, accountId }) => {
     const { firstMonth } = getMonthRange(series);

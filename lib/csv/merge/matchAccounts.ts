@@ -27,7 +27,7 @@ export function matchAccounts(allSeries: Series[], ledger: Ledger): Map<Series, 
     }
   }
   addMatches((series, account) => toNameKey(series.name) === toNameKey(account.name));
-  addMatches((series, account) => series.role === 'account' && hasEqualBalances(series, account, ledger));
+  addMatches((series, account) => series.isIncluded && hasEqualBalances(series, account, ledger));
   return matches;
 }
 

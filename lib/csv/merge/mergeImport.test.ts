@@ -1,24 +1,17 @@
 import { range } from 'd3-array';
 
 import { createLedger } from '@/dev/ledgers/createLedger';
-import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
-import { findLedgerViolation } from '@/lib/domain/findLedgerViolation';
-import { previewImport } from '@/test/support/csvImport';
+import {
+  createLines,
+  importLines,
+  listNetWorths,
+  listSavings,
+  previewImport,
+} from '@/test/support/csvImport';
 
 const NEW_LEDGER = createLedger({}, { accounts: { total: {} } });
 const ACCOUNT_LINES = ['Month,Cash,Loan', '2026-01,1500,-500', '2026-02,1700,-400', '2026-03,1900,-300'];
 
-function importLines(ledger, lines, options) {
-  const { mergedLedger } = previewImport(ledger, lines, options);
-  expect(findLedgerViolation(mergedLedger)).toBeNull();
-  return mergedLedger;
-}
-
-const listNetWorths = (ledger) => calculateMonthStats(ledger).map(({ netWorth }) => netWorth);
-const listSavings = (ledger) =>
-  calculateMonthStats(ledger)
-    .slice(1)
-    .map(({ adjustedSaving }) => adjustedSaving);
 const listNames = (ledger) => ledger.accounts.map(({ name }) => name);
 
 describe('accounts', () => {
@@ -66,10 +59,55 @@ describe('accounts', () => {
     ['closed by a transfer', ['1000,500', '1300,500', '2100,', '2400,']],
     ['closed in the last month', ['1000,500', '1300,500', '1600,500', '2400,']],
     ['not filled in for the last month', ['1000,500', '1300,500', '1600,500', '1900,']],
+    ['not filled in for the last two months', ['1000,9000', '1300,9000', '1600,', '1900,']],
+    ['filled in only once', ['1000,9000', '1300,', '1600,', '1900,']],
   ])('keeps a saving of 300 with an account %s', (_name, cells) => {
-    const lines = ['Month,Cash,Savings', ...cells.map((row, index) => `2026-0${index + 1},${row}`)];
+    const lines = createLines('Cash,Savings', cells);
 
     expect(listSavings(importLines(NEW_LEDGER, lines))).toEqual([300_00, 300_00, 300_00]);
+  });
+
+  test('closes a repaid loan whose last instalment is within the monthly variation', () => {
+    const lines = createLines('Cash,Loan', ['1000,900', '1400,600', '1000,300', '1300,', '2000,', '1900,']);
+
+    expect(listNetWorths(importLines(NEW_LEDGER, lines)).at(-1)).toBe(1900_00);
+  });
+});
+
+describe.each(['', '0', '$ -'])('unused cells that hold "%s"', (placeholder) => {
+  test.each([
+    [
+      'a bought house',
+      'Cash,House,Mortgage',
+      ['70000,_,_', '70300,_,_', '10600,300000,240000', '10900,300000,240000'],
+    ],
+    ['a sold fund', 'Cash,Brokerage', ['1000,20000', '1300,20000', '21600,_', '21900,_']],
+    ['older savings', 'Cash,Savings', ['1000,_', '1300,_', '1600,20000', '1900,20000']],
+    [
+      'an unfinished last month',
+      'Cash,Savings,Loan',
+      ['1000,5000,90000', '1300,5000,90000', '1600,5000,90000', '1900,_,_'],
+    ],
+    [
+      'a house sold in the last month',
+      'Cash,House,Loan',
+      ['1000,90000,50000', '1300,90000,50000', '1600,90000,50000', '41900,_,_'],
+    ],
+  ])('keep a saving of 300 with %s', (_name, header, rows) => {
+    const lines = createLines(header, rows).map((line) => line.split('_').join(placeholder));
+
+    expect(listSavings(importLines(NEW_LEDGER, lines))).toEqual([300_00, 300_00, 300_00]);
+  });
+
+  test('make the gain of a sale a market effect', () => {
+    const lines = createLines('Cash,House', [
+      '1000,300000',
+      `321300,${placeholder}`,
+      `321600,${placeholder}`,
+    ]);
+    const ledger = importLines(NEW_LEDGER, lines, { answers: { House: { proceeds: 320000_00 } } });
+
+    expect(listSavings(ledger)).toEqual([300_00, 300_00]);
   });
 });
 
@@ -85,6 +123,22 @@ describe('paid-in amounts', () => {
     expect(listSavings(importLines(NEW_LEDGER, FUND_LINES, { answers }))).toEqual([200_00, 400_00]);
   });
 
+  test('counts a value that falls to 0 and returns as sold and bought', () => {
+    const lines = createLines('Cash,Investment', ['1000,5000', '6300,0', '6600,0', '900,6000']);
+
+    expect(listSavings(importLines(NEW_LEDGER, lines, { answers }))).toEqual([300_00, 300_00, 300_00]);
+  });
+
+  test.each(['', '0'])(
+    'keeps the stored proceeds when a sale that ends in "%s" is imported again',
+    (cell) => {
+      const lines = createLines('Cash,House', ['1000,300000', `321300,${cell}`]);
+      const ledger = importLines(NEW_LEDGER, lines, { answers: { House: { proceeds: 320000_00 } } });
+
+      expect(previewImport(ledger, lines)).toMatchObject({ mergedLedger: ledger, sales: [] });
+    },
+  );
+
   test('does not count a stored amount twice when the file fills its gap', () => {
     const ledger = createLedger({
       '2026-01': { investment: 1000_00 },
@@ -95,57 +149,8 @@ describe('paid-in amounts', () => {
   });
 });
 
-describe('a total and accounts', () => {
-  const LATER_TOTAL = createLedger({ '2026-04': { total: 1900_00 } });
-
-  test('deletes a total that has no balance', () => {
-    expect(listNames(importLines(NEW_LEDGER, ACCOUNT_LINES))).toEqual(['Cash', 'Loan']);
-  });
-
-  test('converts an earlier total without a jump in saving', () => {
-    const ledger = importLines(createLedger({ '2025-12': { total: 700_00 } }), ACCOUNT_LINES);
-
-    expect(listSavings(ledger)).toEqual([300_00, 300_00, 300_00]);
-  });
-
-  test('replaces a total whose months are all in the file', () => {
-    const ledger = importLines(createLedger({ '2026-03': { total: 1_00 } }), ACCOUNT_LINES);
-
-    expect(listNetWorths(ledger)).toEqual([1000_00, 1300_00, 1600_00]);
-  });
-
-  test('sums the accounts if a later month has only a total', () => {
-    const ledger = importLines(LATER_TOTAL, ACCOUNT_LINES);
-
-    expect(ledger.entries.map(({ balances }) => balances.total.amount)).toEqual([
-      1000_00, 1300_00, 1600_00, 1900_00,
-    ]);
-  });
-
-  test('removes a later total if the user prefers the accounts', () => {
-    const ledger = importLines(LATER_TOTAL, ACCOUNT_LINES, { keepsTotal: false });
-
-    expect(listNetWorths(ledger)).toEqual([1000_00, 1300_00, 1600_00]);
-  });
-
-  test('imports a total only before the first stored account balance', () => {
-    const lines = ['Month,Net worth', '2026-01,1000', '2026-02,1300', '2026-03,5', '2026-04,5'];
-
-    expect(listSavings(importLines(createLedger({ '2026-03': { cash: 1600_00 } }), lines))).toEqual([
-      300_00, 300_00,
-    ]);
-  });
-
-  test('counts a ticked total only before the accounts of its file start', () => {
-    const lines = ['Month,Cash,Total', '2026-01,,1000', '2026-02,1300,1300'];
-    const ledger = importLines(NEW_LEDGER, lines, { answers: { Total: { isIncluded: true } } });
-
-    expect(listNetWorths(ledger)).toEqual([1000_00, 1300_00]);
-  });
-});
-
 describe('preview', () => {
-  test('tells new, changed and unchanged months apart', () => {
+  test('classifies months as new, changed or unchanged', () => {
     const ledger = createLedger({ '2026-01': { cash: 1_00 }, '2026-02': { cash: 9_00 } });
     const { months } = previewImport(ledger, ['Month,Cash', '2026-01,1', '2026-02,2', '2026-03,3']);
 
@@ -176,12 +181,12 @@ describe('preview', () => {
   test('warns about earlier months that have only a total', () => {
     const { warnings } = previewImport(NEW_LEDGER, ['Month,Cash,Total', '2026-01,,1', '2026-02,2,2']);
 
-    expect(warnings).toEqual(['Tick Total below to add 1 earlier month with only a total.']);
+    expect(warnings).toEqual(['Select Total below to add 1 earlier month with only a total.']);
   });
 
   test.each([
-    ['Tick at least one account.', { Cash: { isIncluded: false }, Loan: { isIncluded: false } }],
-    ['Tick only one total.', { Cash: { kind: 'total' }, Loan: { kind: 'total' } }],
+    ['Select at least one account.', { Cash: { isIncluded: false }, Loan: { isIncluded: false } }],
+    ['Select only one total.', { Cash: { kind: 'total' }, Loan: { kind: 'total' } }],
     ['Loan is below zero in January 2026', { Loan: { kind: 'savings', isNegated: false } }],
   ])('reports the problem "%s"', (expected, answers) => {
     expect(previewImport(NEW_LEDGER, ACCOUNT_LINES, { answers }).problem).toContain(expected);
@@ -190,6 +195,6 @@ describe('preview', () => {
   test('reports how many accounts exceed the limit', () => {
     const accounts = Object.fromEntries(range(99).map((index) => [`account${index}`, {}]));
 
-    expect(previewImport(createLedger({}, { accounts }), ACCOUNT_LINES).problem).toContain('Untick 1 ');
+    expect(previewImport(createLedger({}, { accounts }), ACCOUNT_LINES).problem).toContain('Deselect 1 ');
   });
 });

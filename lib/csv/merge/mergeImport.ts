@@ -1,33 +1,30 @@
 import { TOTAL_ACCOUNT_NAME } from '@/constants/accountKinds';
 import { createUniqueName } from '@/lib/csv/createUniqueName';
-import { filterAmounts, hasAmounts, type Series } from '@/lib/csv/series/series';
 import { getNextSortOrder, toNameKey } from '@/lib/domain/account';
-import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
-import { addMonths } from '@/lib/domain/month';
-import type { Account, Ledger } from '@/lib/domain/schema';
-import { INITIAL_STATE } from '@/lib/domain/storedState';
+import type { Ledger } from '@/lib/domain/schema';
 
-import { applyBounds, dropObsoleteAnswers, reopenAccounts } from './accountBounds';
-import {
-  createChoice,
-  listAccountChoices,
-  listIncludedChoices,
-  type ImportPlan,
-  type SeriesChoice,
-} from './importPlan';
-import { findTotal, findTotalConflict, listBalanceMonths } from './ledgerOverlap';
+import { applyBounds, dropObsoleteAnswers, reopenAccounts } from './applyBounds';
+import { listIncludedChoices, type ImportPlan, type SeriesChoice } from './importPlan';
+import { keepTotal } from './keepTotal';
 import { mergeEntries, reuseUnchangedEntries, type RecordSource } from './mergeEntries';
+import { findNewConversion, markOutsideAccounts } from './outsideAccounts';
 import { separateTotal } from './separateTotal';
+import { addTrades } from './trades';
 
 /** Returns `ledger` with the included series of `plan`. It is valid if the preview reports no problem. */
 export function mergeImport(ledger: Ledger, plan: ImportPlan, source: RecordSource): Ledger {
-  const total = findTotal(ledger.accounts);
-  const includedChoices = dropObsoleteAnswers(ledger, listIncludedChoices(plan.choices));
-  const choices =
-    total && plan.keepsTotal && findTotalConflict(ledger, includedChoices)
-      ? sumIntoTotal(ledger, total, { ...plan, choices: includedChoices }, source)
-      : includedChoices;
+  let choices = dropObsoleteAnswers(ledger, listIncludedChoices(plan.choices));
+  choices = addTrades(ledger, { ...plan, choices });
+  if (plan.keepsTotal) choices = keepTotal(ledger, { ...plan, choices });
 
+  let mergedLedger = separateTotal(mergeChoices(ledger, { ...plan, choices }, source));
+  const conversion = findNewConversion(ledger, mergedLedger);
+  if (conversion) mergedLedger = markOutsideAccounts(mergedLedger, conversion, plan.outsideTotalNames);
+  return { ...mergedLedger, entries: reuseUnchangedEntries(mergedLedger.entries, ledger.entries) };
+}
+
+/** Writes each choice to its account, which it creates if there is none. */
+function mergeChoices(ledger: Ledger, { file, choices }: ImportPlan, source: RecordSource): Ledger {
   const accountsById = new Map(ledger.accounts.map((account) => [account.id, account]));
   const usedNameKeys = new Set(ledger.accounts.map(({ name }) => toNameKey(name)));
   const firstSortOrder = getNextSortOrder(ledger.accounts);
@@ -47,45 +44,10 @@ export function mergeImport(ledger: Ledger, plan: ImportPlan, source: RecordSour
     choicesByAccountId.set(account.id, choice);
   });
 
-  const mergedLedger = separateTotal({
+  const { entries } = reopenAccounts(ledger, choices);
+  return {
     ...ledger,
     accounts: [...accountsById.values()],
-    entries: mergeEntries(
-      reopenAccounts(ledger, choices).entries,
-      choicesByAccountId,
-      plan.file.netIncome,
-      source,
-    ),
-  });
-  return { ...mergedLedger, entries: reuseUnchangedEntries(mergedLedger.entries, ledger.entries) };
-}
-
-/** Returns choices that add the file's net worth to `total` where it has no balance, and accounts after it ends. */
-function sumIntoTotal(
-  ledger: Ledger,
-  total: Account,
-  plan: ImportPlan,
-  source: RecordSource,
-): SeriesChoice[] {
-  const totalMonths = listBalanceMonths(ledger, total.id);
-  const endMonth = total.archivedFromMonth ?? addMonths(String(totalMonths.at(-1)), 1);
-  const fileStats = calculateMonthStats(mergeImport(INITIAL_STATE.ledger, plan, source));
-  const addedStats = fileStats.filter(({ month }) => month < endMonth && !totalMonths.includes(month));
-  const amounts = Object.fromEntries(addedStats.map(({ month, netWorth }) => [month, netWorth]));
-
-  const totalSeries: Series = {
-    name: total.name,
-    role: 'total',
-    isIncluded: true,
-    kind: 'total',
-    amounts,
-    paidIn: {},
+    entries: mergeEntries(entries, choicesByAccountId, file.netIncome, source),
   };
-  const laterChoices = listAccountChoices(plan.choices).map((choice) => ({
-    ...choice,
-    series: { ...choice.series, amounts: filterAmounts(choice.series.amounts, (month) => month >= endMonth) },
-  }));
-  return [createChoice(plan.file, totalSeries, total), ...laterChoices].filter(({ series }) =>
-    hasAmounts(series),
-  );
 }

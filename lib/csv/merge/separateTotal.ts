@@ -36,12 +36,11 @@ export function separateTotal(ledger: Ledger): Ledger {
     return { ...ledger, entries, accounts: accounts.filter(({ id }) => id !== total.id) };
   }
 
-  // The total already held the accounts that follow it, so their first balances are not newly tracked.
-  const convertedAccounts = accounts.map((account) =>
-    account.id !== total.id && (!firstAccountEntry || firstAccountEntry.balances[account.id])
-      ? { ...account, isPreexisting: false }
-      : account,
-  );
+  // The total held the accounts that follow it. One with a start month keeps the answer that the user gave for it.
+  const convertedAccounts = accounts.map((account) => {
+    const followsTotal = firstAccountEntry ? account.id in firstAccountEntry.balances : account !== total;
+    return followsTotal && account.includeFromMonth === null ? { ...account, isPreexisting: false } : account;
+  });
   const endMonth = firstAccountEntry?.month ?? addMonths(lastTotalMonth, 1);
   return { ...ledger, entries, accounts: endTotal(convertedAccounts, endMonth) };
 }

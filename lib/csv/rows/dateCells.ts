@@ -53,7 +53,8 @@ function parseDateCell(cell: string): Record<DateOrder, CalendarDay | null> {
   if (typeof pattern === 'object') {
     return { dayFirst: parseDay(text, pattern.dayFirst), monthFirst: parseDay(text, pattern.monthFirst) };
   }
-  const day = pattern ? parseDay(text, pattern) : null;
+  const isDayWithoutYear = pattern === 'MMMM yy' && ORDINAL_SUFFIX.test(cell);
+  const day = pattern && !isDayWithoutYear ? parseDay(text, pattern) : null;
   return { dayFirst: day, monthFirst: day };
 }
 

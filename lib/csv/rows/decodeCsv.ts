@@ -1,7 +1,7 @@
 import type { Result } from '@/lib/result';
 
 const NOT_CSV_MESSAGE =
-  'This is a workbook, or text that isn’t UTF-8. In your spreadsheet app, choose Save As or Export, then “CSV UTF-8”.';
+  'This is a workbook, or text that is not UTF-8. In your spreadsheet app, choose Save As or Export, then “CSV UTF-8”.';
 
 export function decodeCsv(bytes: Uint8Array): Result<string> {
   try {

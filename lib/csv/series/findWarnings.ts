@@ -11,21 +11,30 @@ import { formatMonth } from '@/lib/format/formatMonth';
 /** Returns a sentence for each reason why the amounts may not mean what the user expects. */
 export function findWarnings(table: Table, allReadings: Readings[]): string[] {
   return [
-    describeCurrencies(table, allReadings),
+    describeCurrencies(listCellUnits(table, allReadings)) ?? describeCurrencies(listNameUnits(allReadings)),
     describeRepeatedDate(table, allReadings),
     describeSimilarNames(allReadings),
   ].filter((warning) => warning !== null);
 }
 
-function describeCurrencies(table: Table, allReadings: Readings[]): string | null {
+function listCellUnits(table: Table, allReadings: Readings[]): string[] {
   const currencyIndex = findHeaderIndex(table.header, 'currency');
-  const labels = allReadings.map(({ rows, amountIndex }) => {
+  return allReadings.map(({ rows, amountIndex }) => {
     const cells = rows[0]?.cells ?? [];
     return cells[currencyIndex] ?? cells[amountIndex]?.replace(/[-−+()\d.,'’\s]/g, '') ?? '';
   });
-  const currencies = [...new Set(labels.filter(isCurrencyLabel))];
+}
+
+/** Returns the signs and upper-case words of the names. In lower case, `Bob` and `all` are not currency codes. */
+function listNameUnits(allReadings: Readings[]): string[] {
+  const words = allReadings.flatMap(({ name }) => name.split(/[-\s()[\]_,]+/));
+  return words.filter((word) => word === word.toUpperCase());
+}
+
+function describeCurrencies(units: string[]): string | null {
+  const currencies = [...new Set(units.filter(isCurrencyLabel))];
   if (currencies.length < 2) return null;
-  return `This file has amounts in ${formatList(currencies)}. Tallymoon doesn’t convert them.`;
+  return `This file has amounts in ${formatList(currencies)}. Tallymoon does not convert them.`;
 }
 
 function describeSimilarNames(allReadings: Readings[]): string | null {

@@ -8,21 +8,21 @@ import { sumAmounts, type Series } from './series';
 
 /** The first match wins, so that `Car loan` is a debt and `House savings` is not property. */
 const KIND_LABELS: [AccountKind, RegExp][] = [
-  ['checking', /\b(checking|chequing|current account|debit|prepaid|gift|offset)\b|giro/],
-  ['debt', /\b(loans?|mortgages?|debts?|liabilit\w+|heloc|hecs|owe|line of credit|car finance)\b/],
+  ['checking', /\b(checking|chequing|current account|(debit|prepaid|gift)(card)?|offset)\b|giro/],
+  ['checking', /\bowed (by|to (me|us))\b/],
+  ['debt', /\b(loans?|mortgages?|debts?|liabilit\w+|heloc|hecs|owed?|owing|line of credit|overdraft)\b/],
+  ['debt', /\b((car|auto|student) financ\w+|lease$|tax(es)? due|payable|klarna|afterpay|affirm)\b/],
   ['debt', /darlehen|hypothek|kredit\b|schulden|\b(pret|dettes?|hipoteca|prestamo|deudas?)\b/],
+  ['investment', /\b(pensions?|retirement|ira|roth|sipp|rrsp|tsp|thrift savings)\b|40[13] ?[kb]\b|rothira/],
   ['savings', /\b(savings?|saver|emergency|rainy day|hysa|deposit|cash isa|money market|cds?)\b/],
   ['savings', /\b(house|home|car|holiday|vacation|travel|wedding|sinking) fund\b/],
   ['savings', /tagesgeld|festgeld|rucklage|spar(buch|konto)|livret|epargne|ahorro/],
-  ['credit_card', /\b(cards?|visa|mastercard|amex|cc|credit$|tarjeta)\b|kreditkarte/],
+  ['credit_card', /cards?\b|\b(visa|amex|american express|discover|cc|credit$|tarjeta)\b|kreditkarte/],
   [
     'investment',
     /\b(invest\w*|broker\w*|funds?|stocks?|shares|bonds?|etfs?|portfolio|crypto|bitcoin|depot)\b/,
   ],
-  [
-    'investment',
-    /\b(pensions?|retirement|40[13] ?[kb]|457|529|ira|roth|isa|sipp|rrsp|tfsa|super|vanguard)\b/,
-  ],
+  ['investment', /\b(457|529|isa|tfsa|super|vanguard|fidelity|schwab|robinhood)\b/],
   ['property', /\b(property|house|home|condo|apartment|flat|real estate|car|vehicle|haus|wohnung)\b/],
   ['checking', /\bcash\b/],
 ];

@@ -7,11 +7,11 @@ import type { Month } from '@/lib/domain/schema';
 import type { AmountsByMonth } from './series';
 
 /** Returns the row nearest `referenceDay` in each month, oldest first. The later day, then row, wins a tie. */
-export function selectMonthlyRows(rows: DatedRow[], referenceDay: number): DatedRow[] {
+export function findMonthlyRows(rows: DatedRow[], referenceDay: number): DatedRow[] {
   const rowsByMonth = new Map<Month, DatedRow>();
   for (const row of rows) {
-    const selectedRow = rowsByMonth.get(row.month);
-    if (!selectedRow || isNearer(row, selectedRow, referenceDay)) rowsByMonth.set(row.month, row);
+    const nearestRow = rowsByMonth.get(row.month);
+    if (!nearestRow || isNearer(row, nearestRow, referenceDay)) rowsByMonth.set(row.month, row);
   }
   return [...rowsByMonth.values()].sort((first, second) => (first.month < second.month ? -1 : 1));
 }
@@ -42,7 +42,8 @@ export function parseColumn(
     if (isBlankCell(cell)) continue;
     const amount = parseAmountCell(isLenient ? cell.replace('%', '') : cell, numberFormat);
     if (amount.ok) amounts[month] = amount.value;
-    else if (!isLenient) throw createCellError(table, index, columnIndex, `isn’t an amount. ${amount.error}`);
+    else if (!isLenient)
+      throw createCellError(table, index, columnIndex, `is not an amount. ${amount.error}`);
   }
   return amounts;
 }

@@ -2,11 +2,16 @@ import { toLabel } from '@/lib/csv/rows/labels';
 
 import type { Series, SeriesRole } from './series';
 
-const QUALIFIER =
-  '(monthly|month|yearly|annual|total|net|gross|adjusted|average|avg|ytd|mom|yoy|worth|per|this|amount)';
+const QUALIFIER = `(${[
+  'monthly|months?|yearly|years?|annual|ytd|mom|yoy|per|this|last|\\d+ ?(months?|mo|m)',
+  'total|net|gross|adjusted|average|avg|rolling|moving|cumulative|worth|amount',
+].join('|')})`;
 /** These also occur in account names, such as `Growth fund`, so they count only alone or with qualifiers. */
-const METRIC_WORD =
-  '(saving|saved|growth|returns?|profit|interest|dividends?|income|salary|pay|take home( pay)?|expenses?|spending|spent|goal|target|average|ytd|mom|yoy)';
+const METRIC_WORD = `(${[
+  'saving|saved|surplus|growth|returns?|profit|interest|dividends?|goal|target|average|avg|ytd|mom|yoy',
+  'income|salary|wages?|bonus|pay|take home( pay)?|expenses?|spending|spent|rent',
+].join('|')})`;
+const PLUS_MINUS = /\+ ?\/ ?[-−]|±/;
 
 /** The first match wins, so that `Net worth change` is not the total. */
 const ROLE_LABELS: [SeriesRole, RegExp][] = [
@@ -17,15 +22,23 @@ const ROLE_LABELS: [SeriesRole, RegExp][] = [
     'metric',
     /\b(rate|apr|apy|limit|paid in|contributions?|cost basis|price|units|number|sparrate|sparquote)$/,
   ],
+  [
+    'metric',
+    /^vs\b|\b(vs|since|from) (last|prev\w*|prior|start)\b|\b(gains?|growth|saved) since\b|^up down$/,
+  ],
+  ['metric', /\b(variance|variation|movement|evolution|progress|cash ?flow|runway)$|^(years|months) to\b/],
+  ['metric', /\b(score|fico|projected|projection|forecast)\b|(einkommen|gehalt|ausgaben|zuwachs)$/],
   ['metric', new RegExp(`^(${QUALIFIER} )*${METRIC_WORD}( ${QUALIFIER})*$`)],
-  ['metric', /^(monthly|net|average) savings$|^savings (per|this) month$/],
-  ['total', /^((grand )?totals?( balance| value| wealth)?|sum|net|nw|net (assets|total)|wealth)$/],
+  ['metric', /^(monthly|net|average) savings$|\b(per|this) month$/],
+  ['total', /^((grand )?totals?( balance| value| wealth)?|sum|net|nw|wealth)$/],
+  ['total', /^(net|overall|combined) (assets|total|position|value|balance|wealth)$|^overall$/],
   ['total', /^((total|my|our) )?net ?worth$|^(summe|gesamt|(gesamt|netto)?vermogen|patrimoine|patrimonio)$/],
   ['account', /^total (stock|bond|market|world|international)\b/],
   ['subtotal', /^(sub ?)?total\b|\b(sub)?total$|net ?worth|^(summe|gesamt)|\bgesamt$/],
 ];
 
 export function findRoleByName(name: string): SeriesRole {
+  if (PLUS_MINUS.test(name)) return 'metric';
   const label = toLabel(name);
   // A name without letters or digits, such as an emoji, has an empty label but is not a missing header.
   if (label === '' && /[^-+/±∆$\s]/.test(name)) return 'account';

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { toLabel } from '@/lib/csv/rows/labels';
+import { isHeader, toLabel } from '@/lib/csv/rows/labels';
 import { isLiability } from '@/lib/domain/account';
 import { CENTS_PER_UNIT } from '@/lib/domain/cents';
 import type { Cents, Month } from '@/lib/domain/schema';
@@ -21,8 +21,17 @@ const MIN_DISTINCT_TOTAL_COUNT = 3;
 export const SIDE_LABEL = /^(assets|liabilities)$/;
 const GROUP_LABEL = /\b(assets|liabilities|debts?|loans|cards|cash|liquid|investments|retirement|equity)$/;
 
+/** Makes a file's only balances its total if their name, such as `Balance` or `Value`, is not an account's. */
+export function markUnnamedTotal(allSeries: Series[]): Series[] {
+  if (allSeries.filter(({ role }) => role !== 'metric').length > 1) return allSeries;
+  return allSeries.map((series) => {
+    const isUnnamed = isHeader(series.name, 'balance') || isHeader(series.name, 'amount');
+    return isUnnamed ? { ...series, role: 'total', kind: 'total' } : series;
+  });
+}
+
 /** Includes the accounts that are not subtotals. Without any, it includes the total, or else the subtotals. */
-export function selectIncludedSeries(allSeries: Series[]): Series[] {
+export function markIncludedSeries(allSeries: Series[]): Series[] {
   const accounts = allSeries.filter(({ role }) => role === 'account');
   const fileTotal = findFileTotal(allSeries);
   return allSeries.map((series) => {
