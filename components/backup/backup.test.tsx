@@ -10,19 +10,19 @@ function renderBackup(options = {}) {
   return renderApp({ ledger: createDemoLedger('2027-01'), url: '/backup', ...options });
 }
 
-test('spells out the code in six groups of four', async () => {
+test('labels the code as six groups of four characters', async () => {
   await renderBackup();
 
   expect(readCodeGroups().join('-')).toMatch(/^(\w{4}-){5}\w{4}$/);
 });
 
-test('says what the backup holds', async () => {
+test('shows the record counts of the backup', async () => {
   await renderBackup();
 
   expect(screen.getByLabelText('17 months, 6 accounts, 4 goals, July 2025 to December 2026')).toBeVisible();
 });
 
-test('lays the code out in two columns at 200% text', async () => {
+test('renders the code in two columns at font scale 2', async () => {
   await renderBackup({ window: { width: 320, fontScale: 2 } });
 
   expect(screen.getByLabelText(/^Group 1 of 6/)).toHaveStyle({ width: 123 });
@@ -52,7 +52,7 @@ test('Back returns to the same code', async () => {
   expect(readCodeGroups()).toEqual(groups);
 });
 
-test('the code survives the lock', async () => {
+test('keeps the code after locking and unlocking', async () => {
   const adapters = await renderLockedApp({ url: '/backup' });
   await unlockApp();
   const groups = readCodeGroups();

@@ -118,7 +118,7 @@ describe('opening a backup', () => {
     expect(screen.getByRole('button', { name: 'Opening…' })).toBeBusy();
   });
 
-  test('does not blame the code for a failed key derivation', async () => {
+  test('does not report a failed key derivation as a wrong code', async () => {
     const adapters = await renderRestore();
     adapters.crypto.deriveKey = () => Promise.reject(new Error('PBKDF2 failed'));
 

@@ -34,7 +34,7 @@ test('a flat line lies between two ticks', () => {
   expect(calculateTicks([5000_00, 5000_00])).toEqual([4500_00, 5000_00, 5500_00]);
 });
 
-test('months lie on a true time axis', () => {
+test('positions months in proportion to elapsed time', () => {
   const { getX } = createChartScale('2026-01', '2026-11', [0, 100], SIZE);
 
   expect(['2026-01', '2026-02', '2026-11'].map(getX)).toEqual([7, 17, 107]);

@@ -24,7 +24,7 @@ test('shows the new sum beside the old total', async () => {
   expect(screen.getByLabelText(/^New sum: 5,300 US dollars/)).toBeVisible();
 });
 
-test('leaves an account outside the total out of the difference', async () => {
+test('excludes an account outside the total from the difference', async () => {
   await renderBalancesStep();
 
   await pressControl('checkbox', 'Loan was in my total');

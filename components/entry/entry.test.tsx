@@ -97,7 +97,7 @@ describe('validation', () => {
     expect(readLatestEntry(adapters).balances.checking.amount).toBe(2100_00);
   });
 
-  test('withdraws the request for a balance when paid in is cleared', async () => {
+  test('clears the missing-balance error when paidIn is cleared', async () => {
     await renderApp({ ledger });
     await recordMonth('2027-01', { 'Investment paid in': '200' });
 
@@ -131,7 +131,7 @@ describe('sign controls', () => {
     expect(readLatestEntry(adapters).balances[id].amount).toBe(-250_00);
   });
 
-  test('follow a minus typed into a checking field', async () => {
+  test('are set by a minus typed into a checking field', async () => {
     await renderForm();
 
     await typeText('Checking balance', '-250');
@@ -178,7 +178,7 @@ describe('typing', () => {
   test.each([
     ['20000', /ten times December/],
     ['200', /a tenth of December/],
-  ])('questions %s after 2000', async (text, expectedQuestion) => {
+  ])('shows a typo warning for %s after 2000', async (text, expectedQuestion) => {
     await renderForm();
 
     await typeText('Checking balance', text);
@@ -186,7 +186,7 @@ describe('typing', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedQuestion);
   });
 
-  test('questions a positive total after one below zero', async () => {
+  test('shows a sign warning for a positive total after a negative one', async () => {
     await renderForm({ ledger: createLedger({ '2026-12': { total: -5000_00 } }) });
 
     await typeText('Total balance', '4700');
@@ -194,7 +194,7 @@ describe('typing', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^December was below zero/);
   });
 
-  test('questions an amount in the focused field only after a pause', async () => {
+  test('debounces the typo warning of the focused field', async () => {
     await renderForm();
 
     fireEvent.changeText(getInput('Checking balance'), '2');

@@ -37,7 +37,7 @@ describe('month', () => {
     expect(getInput('Checking balance')).toHaveDisplayValue('2100');
   });
 
-  test('brings its own fields when the user discards a draft for it', async () => {
+  test('renders the fields of the new month after the draft is discarded', async () => {
     const convertedLedger = createLedger(
       { '2026-10': { total: 900_00 }, '2026-12': { checking: 100_00, investment: 1000_00 } },
       {
@@ -68,7 +68,7 @@ describe('month', () => {
   });
 });
 
-test('leads from a ledger without accounts to a field for the first one', async () => {
+test('renders a field for an account that is added from the empty state', async () => {
   await renderApp({ ledger: createLedger({}), url: '/entry' });
 
   await pressButton('Add an account');

@@ -17,7 +17,7 @@ const readLatestBalance = (adapters) => readStoredState(adapters).ledger.entries
 describe('filling a gap', () => {
   const octoberFields = { 'Investment balance': '1200', 'Investment paid in': '200' };
 
-  test('shows the rest of the next paidIn', async () => {
+  test('shows the remainder of the next paidIn', async () => {
     await renderApp({ ledger: gapLedger, url: '/entry?month=2026-10' });
 
     await typeFields(octoberFields);
@@ -33,7 +33,7 @@ describe('filling a gap', () => {
     expect(readLatestBalance(adapters).paidIn).toBe(450_00);
   });
 
-  test('drops the correction when the balance is cleared again', async () => {
+  test('discards the correction when the balance is cleared again', async () => {
     const adapters = await renderApp({ ledger: gapLedger, url: '/entry?month=2026-10' });
     await typeFields({ 'Investment balance': '1200', [NEXT_FIELD_LABEL]: 'x' });
 
@@ -59,7 +59,7 @@ test('requires the next paidIn when a backfill lengthens its period', async () =
   expect(screen.getByText('Enter what you paid in over this whole time, or 0.')).toBeVisible();
 });
 
-test('says when the next entry would carry a typed balance', async () => {
+test('shows a notice if the next entry would carry a typed balance', async () => {
   await renderApp({
     ledger: createLedger({ '2026-12': { checking: 500_00 } }, { accounts: { investment: {} } }),
   });

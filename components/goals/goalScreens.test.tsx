@@ -45,7 +45,7 @@ describe('Goals tab', () => {
     expect(screen.getByText(/you reach your next goal around February 2027/)).toBeVisible();
   });
 
-  test('says that active goals overlap', async () => {
+  test('shows a notice if active goals overlap', async () => {
     await renderApp({ ledger: createGoalLedger(createActiveGoals(2)), url: '/goals' });
 
     expect(screen.getByText(/^Your goals overlap/)).toBeVisible();

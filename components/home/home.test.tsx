@@ -34,7 +34,7 @@ test('speaks amounts with the name of the currency', async () => {
   expect(screen.getByLabelText('Your net worth is minus 240 US dollars.')).toBeVisible();
 });
 
-test('holds back the rate with three months', async () => {
+test('hides the rate with three entries', async () => {
   await renderApp({
     ledger: createLedger({
       '2026-11': { total: 100_00 },
@@ -66,7 +66,7 @@ describe('the main button', () => {
     expect(screen.getByRole('button', { name })).toBeVisible();
   });
 
-  test('follows a new month when the app returns to the foreground', async () => {
+  test('updates the current month when the app returns to the foreground', async () => {
     const { clock } = await renderApp({ ledger: createLedger({ '2027-01': { total: 1_00 } }) });
     await changeAppState('background');
 
@@ -88,7 +88,7 @@ describe('the chart', () => {
     );
   });
 
-  test('steps to a month with its note', async () => {
+  test('includes the note in the accessibility value of a selected month', async () => {
     const ledger = createLedger(
       { '2026-12': { total: 900_00 }, '2027-01': { total: 950_00 } },
       { entries: { '2026-12': { note: 'New job' } } },
@@ -103,7 +103,7 @@ describe('the chart', () => {
   });
 });
 
-test('remembers that amounts are hidden', async () => {
+test('persists areAmountsHidden', async () => {
   const adapters = await renderApp({ ledger: createLedger({ '2027-01': { total: 5000_00 } }) });
 
   await pressButton('Hide amounts');

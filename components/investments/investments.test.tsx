@@ -34,7 +34,7 @@ test('describes a single balance without a comparison', async () => {
   expect(screen.getByText(/^Your investments are worth \$1,000/)).toBeVisible();
 });
 
-test('totals property apart from investments', async () => {
+test('sums property and investments separately', async () => {
   await renderInvestments();
 
   expect(screen.getByLabelText('Value, December: 1,250 US dollars')).toBeVisible();

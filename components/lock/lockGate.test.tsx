@@ -52,7 +52,7 @@ describe('timeout', () => {
     expectLocked();
   });
 
-  test('does not time the inactive state', async () => {
+  test('does not start in the inactive state', async () => {
     const adapters = await renderUnlockedApp();
 
     await changeAppState('inactive');

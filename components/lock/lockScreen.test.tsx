@@ -285,7 +285,7 @@ describe('unreadable secrets', () => {
     expectHome();
   });
 
-  test('do not lock the owner out if the new PIN cannot be stored', async () => {
+  test('do not prevent unlocking if the new PIN cannot be stored', async () => {
     const adapters = await renderUnreadableLock();
     adapters.secureStore.isWriteFailing = true;
 

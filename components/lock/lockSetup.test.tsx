@@ -116,7 +116,7 @@ describe('turning the lock on', () => {
     expect(readStoredState(adapters).settings.lockMode).toBe('off');
   });
 
-  test('does not give a new PIN to data whose erasure could not be stored', async () => {
+  test('does not set a new PIN for data whose erasure could not be stored', async () => {
     const adapters = await renderLockedApp();
     adapters.storage.isWriteFailing = true;
     await eraseFromLockScreen();

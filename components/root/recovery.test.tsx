@@ -29,7 +29,7 @@ describe.each([
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
-  test('leaves storage untouched', async () => {
+  test('does not write to storage', async () => {
     const { storage } = await renderStoredText(storedText, options);
 
     await changeAppState('background');

@@ -84,7 +84,7 @@ test('keeps an exported file until the next launch', async () => {
 });
 
 describe('deleting all data', () => {
-  test('names what is lost', async () => {
+  test('lists the record counts in the confirmation', async () => {
     await renderSettings();
 
     await pressButton('Delete all data');
@@ -143,7 +143,7 @@ describe('deleting all data', () => {
     expect(secureStore.values.size).toBe(0);
   });
 
-  test('leaves the data behind its PIN if the write fails', async () => {
+  test('keeps the PIN lock if the write fails', async () => {
     const adapters = await renderLockedApp({ url: '/settings' });
     await unlockApp();
     adapters.storage.isWriteFailing = true;

@@ -6,9 +6,7 @@ import { getText, pressButtons, pressControl, typeText } from '../support/userAc
 const RATE_LABEL =
   'Saving per month: 300 US dollars, likely between 300 US dollars and 300 US dollars per month';
 
-test('a new user records four months, reads the rate and finds it all again after a reload', async ({
-  page,
-}) => {
+test('the four entries and the rate of a new user persist after a reload', async ({ page }) => {
   async function recordMonth(monthName: string, checkingText: string, loanText: string, buttonName: string) {
     await expect(page.getByRole('button', { name: `Month: ${monthName}` })).toBeVisible();
     await typeText(page, 'Checking balance', checkingText);

@@ -16,7 +16,7 @@ test('removes a swiped month after confirmation', async ({ page }) => {
   await expect(getText(page, /^You have recorded 5 months/)).toBeVisible();
 });
 
-test('slides a swiped month back if its removal is cancelled', async ({ page }) => {
+test('closes a swiped row if its removal is cancelled', async ({ page }) => {
   await pressButtons(page, 'Cancel');
 
   await expect(page.getByRole('button', { name: /net worth/ }).first()).toBeInViewport({ ratio: 1 });

@@ -10,7 +10,7 @@ test('a code is 24 characters of Crockford base32', async () => {
   expect(await createRecoveryCode(testCrypto)).toMatch(/^[0-9A-HJKMNP-TV-Z]{24}$/);
 });
 
-test('each of the 32 characters stands for 8 byte values', async () => {
+test('maps 8 byte values to each of the 32 characters', async () => {
   const crypto = { ...testCrypto, getRandomBytes: async () => Uint8Array.from(range(256)) };
 
   expect(await createRecoveryCode(crypto)).toBe('0123456789ABCDEFGHJKMNPQRSTVWXYZ'.repeat(8));

@@ -48,7 +48,7 @@ test('the paidIn of the first entry never moves', () => {
   expect(findCorrection(table, '2026-01')).toBeNull();
 });
 
-test('backfilling the month before leaves a stored paidIn alone', () => {
+test('backfilling the month before does not change a stored paidIn', () => {
   expect(findCorrection({ '2026-02': createBalances(200_00) }, '2026-01')).toBeNull();
 });
 

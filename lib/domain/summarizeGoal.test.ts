@@ -32,7 +32,7 @@ describe('savedAmount', () => {
     expect(summary.savedAmount).toBe(66_67);
   });
 
-  test('leaves out price effects', () => {
+  test('excludes market effects', () => {
     const table = {
       '2026-10': { investment: 1000_00 },
       '2026-11': { investment: { amount: 1900_00, paidIn: 200_00 } },

@@ -74,7 +74,7 @@ describe('after a failed write', () => {
   });
 });
 
-test('deleted data does not return with the next change', async () => {
+test('the next change does not write deleted data', async () => {
   await store.dispatch(saveStoredState(INITIAL_STATE));
 
   await store.dispatch(saveSettings({ referenceDay: 5 }));

@@ -36,7 +36,7 @@ test.each([
   expect(await stateStorage.loadState()).toEqual({ ok: false, error: { cause, storedText } });
 });
 
-test('does not take null after a failed read for a fresh install', async () => {
+test('does not treat null after a failed read as a fresh install', async () => {
   const getItem = jest.fn().mockRejectedValueOnce(new Error('Read failed')).mockResolvedValue(null);
   const stateStorage = createStateStorage({ ...createMemoryStore(), getItem });
   await stateStorage.loadState();

@@ -58,7 +58,7 @@ test('is cancelled when turned off', async () => {
   expect(notifications.scheduled).toEqual([]);
 });
 
-test('follows a changed reference day', async () => {
+test('is rescheduled for a changed reference day', async () => {
   const { notifications } = await renderWithReminder();
 
   await pressButton('Reference day, 15th');
