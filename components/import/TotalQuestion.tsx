@@ -31,7 +31,7 @@ export function TotalQuestion({ ledger, plan, mismatch, onChange }: TotalQuestio
   const keepEffect =
     conflict && !mismatch
       ? `Adds up the file’s accounts for each missing month until ${formatMonth(conflict.lastMonth)}.`
-      : 'Leaves your total as it is and adds no months to it.';
+      : 'Adds no months to your total.';
   return (
     <>
       <SectionHeading title={TITLE} />

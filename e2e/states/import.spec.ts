@@ -81,7 +81,9 @@ defineImportState('sale-error', 'empty', SALE_LINES, async (page) => {
   await pressButtons(page, 'Import');
 });
 
-defineImportState('outside-total', 'empty', PENSION_LINES);
+defineImportState('outside-total', 'empty', PENSION_LINES, (page) =>
+  scrollToHeading(page, 'What was in your total?'),
+);
 defineImportState('total-question', 'collecting', ['Month,Cash', '2026-11,4400', '2026-12,4700']);
 defineImportState('total-mismatch', 'collecting', HISTORY_LINES);
 defineImportState('total-removal', 'collecting', HISTORY_LINES, async (page) => {

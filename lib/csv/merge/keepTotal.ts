@@ -32,8 +32,10 @@ export function findTotalMismatch(ledger: Ledger, choices: SeriesChoice[]): Tota
     if (isConverted || addsAccounts) return null;
   }
 
+  // Later months depend on answers that a repeated import no longer asks for.
+  const earlierNetWorths = netWorths.filter(({ month }) => month <= imported.month);
   const tolerance = Math.max(
-    calculateChangeTolerance([totals, netWorths], countMonthsApart(stored, imported)),
+    calculateChangeTolerance([totals, earlierNetWorths], countMonthsApart(stored, imported)),
     TOLERATED_SHARE * Math.abs(stored.netWorth),
   );
   return Math.abs(imported.netWorth - stored.netWorth) > tolerance ? { stored, imported } : null;

@@ -88,6 +88,16 @@ describe('a file that is far from the stored total', () => {
     expect(listNetWorths(ledger)).toEqual([5000_00, 5000_00, 5000_00, 5100_00]);
   });
 
+  test('stays mismatched in a repeated import after a later account was closed', () => {
+    const ledger = createLedger(
+      { ...TOTALS, '2026-04': { checking: 52600_00 } },
+      { accounts: { total: { archivedFromMonth: '2026-04' }, checking: { includeFromMonth: '2026-04' } } },
+    );
+    const lines = createLines('Cash,Savings', ['5000,', '5000,', '5000,40000', '45000,'], '2026-02');
+
+    expect(previewImport(importLines(ledger, lines), lines).totalMismatch).not.toBeNull();
+  });
+
   test('updates only the accounts after a converted total', () => {
     const converted = { includeFromMonth: '2026-04', isPreexisting: false };
     const ledger = createLedger(
