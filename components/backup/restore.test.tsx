@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
 
+import { Surface } from '@/components/ui/Surface';
 import { MAX_PICKED_FILE_BYTES } from '@/constants/limits';
 import { createLedger } from '@/dev/ledgers/createLedger';
 import { createRandomLedger } from '@/dev/ledgers/createRandomLedger';
@@ -153,6 +154,17 @@ describe('the comparison', () => {
     await openFixture(await renderRestore());
 
     expect(screen.getByRole('alert', { name: /^January 2027 is not in the backup/ })).toBeVisible();
+  });
+
+  test.each([
+    [5000_00, '40%'],
+    [876_543_560_988_00, '100%'],
+  ])('at width 320 gives the card for %i cents a flexBasis of %s', async (total, flexBasis) => {
+    const ledger = createLedger({ '2027-01': { total } });
+
+    await openFixture(await renderApp({ ledger, url: '/restore', window: { width: 320 } }));
+
+    expect(screen.UNSAFE_getAllByType(Surface).at(-1).props.style).toMatchObject({ flexBasis });
   });
 
   test('masks both amounts while amounts are hidden', async () => {

@@ -43,6 +43,7 @@ export function BalanceFields(props: BalanceFieldsProps): ReactElement {
 
   const paidInFields = hasMarketValue(account.kind) && (
     <>
+      {!isSold && !context.hasStoredSale && <MissingPaidInQuestion {...props} />}
       <Controller
         control={control}
         name={`accounts.${index}.paidIn`}
@@ -58,7 +59,6 @@ export function BalanceFields(props: BalanceFieldsProps): ReactElement {
           />
         )}
       />
-      {!isSold && !context.hasStoredSale && <MissingPaidInQuestion {...props} />}
       {context.correction && <NextPaidInField {...props} />}
     </>
   );
