@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ACCOUNT_KINDS, SELECTABLE_ACCOUNT_KINDS } from '@/constants/accountKinds';
@@ -8,21 +8,26 @@ import { useColors } from '@/hooks/useColors';
 import type { AccountKind } from '@/lib/domain/schema';
 
 import { AppText } from './AppText';
+import { ChoiceLabel } from './ChoiceLabel';
 import { Icon } from './Icon';
-import { FieldLabel } from './TextField';
 import { TouchTarget } from './TouchTarget';
+import type { FieldHandle } from './useFieldHandle';
 
 const MIN_CELL_WIDTH = 78;
 
-type AccountKindGridProps = { selectedKind: AccountKind; onSelect: (kind: AccountKind) => void };
+type AccountKindGridProps = {
+  selectedKind: AccountKind;
+  onSelect: (kind: AccountKind) => void;
+  ref?: Ref<FieldHandle>;
+};
 
-export function AccountKindGrid({ selectedKind, onSelect }: AccountKindGridProps): ReactElement {
+export function AccountKindGrid({ selectedKind, onSelect, ref }: AccountKindGridProps): ReactElement {
   const colors = useColors();
   const { haptics } = useAdapters();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.field}>
-      <FieldLabel text="Kind" />
+      <ChoiceLabel ref={ref} text="Kind" />
       <View role="radiogroup" aria-label="Kind" style={styles.grid}>
         {SELECTABLE_ACCOUNT_KINDS.map((kind) => {
           const { label, icon, description } = ACCOUNT_KINDS[kind];
