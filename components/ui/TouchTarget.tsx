@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
 
 import { DURATION_MS, PRESS_SCALE } from '@/constants/motion';
+import { useIsLocked } from '@/hooks/useIsLocked';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -21,10 +22,12 @@ export type TouchTargetProps = Omit<PressableProps, 'style' | 'children' | 'onPr
 export function TouchTarget({ label, onPress, style, ...pressableProps }: TouchTargetProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
+  const isLocked = useIsLocked();
   const isRunningRef = useRef(false);
 
   function handlePress(): void {
-    if (isRunningRef.current) return;
+    // A hardware keyboard can reach a control that the lock screen covers.
+    if (isLocked || isRunningRef.current) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     isRunningRef.current = true;
