@@ -1,15 +1,14 @@
-import { getLocales } from 'expo-localization';
-
 import appConfig from '@/app.json';
 import { createFakeBiometrics } from '@/dev/fakes/createFakeBiometrics';
 import { createFakeNotifications } from '@/dev/fakes/createFakeNotifications';
 import { createFakeScreenCapture } from '@/dev/fakes/createFakeScreenCapture';
-import type { Adapters, Region, SecureStoreAdapter } from '@/lib/adapters';
+import type { Adapters, SecureStoreAdapter } from '@/lib/adapters';
 
 import { browserCrypto } from './browserCrypto';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { createBrowserScreenReader } from './createBrowserScreenReader';
+import { getBrowserRegion } from './getBrowserRegion';
 
 export function createBrowserAdapters(): Adapters {
   return {
@@ -24,7 +23,7 @@ export function createBrowserAdapters(): Adapters {
     screenReader: createBrowserScreenReader(),
     haptics: { playHaptic: () => undefined },
     clock: { getNow: () => new Date() },
-    device: { getRegion, getAppVersion: () => appConfig.expo.version },
+    device: { getRegion: getBrowserRegion, getAppVersion: () => appConfig.expo.version },
   };
 }
 
@@ -33,17 +32,5 @@ function createLocalStore(keyPrefix: string): SecureStoreAdapter {
     getItem: async (key) => localStorage.getItem(keyPrefix + key),
     setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
     deleteItem: async (key) => localStorage.removeItem(keyPrefix + key),
-  };
-}
-
-function getRegion(): Region {
-  const [{ regionCode, currencyCode, decimalSeparator, digitGroupingSeparator }] = getLocales();
-  return {
-    // `navigator.language` can be a POSIX locale name, which Intl rejects.
-    languageTag: new Intl.NumberFormat().resolvedOptions().locale,
-    regionCode,
-    currencyCode,
-    decimalSeparator: decimalSeparator ?? '.',
-    groupSeparator: digitGroupingSeparator ?? ',',
   };
 }
