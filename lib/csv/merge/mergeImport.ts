@@ -14,8 +14,8 @@ import { addTrades } from './trades';
 /** Returns `ledger` with the included series of `plan`. It is valid if the preview reports no problem. */
 export function mergeImport(ledger: Ledger, plan: ImportPlan, source: RecordSource): Ledger {
   let choices = dropObsoleteAnswers(ledger, listIncludedChoices(plan.choices));
-  choices = addTrades(ledger, { ...plan, choices });
   if (plan.keepsTotal) choices = keepTotal(ledger, { ...plan, choices });
+  choices = addTrades(ledger, { ...plan, choices });
 
   let mergedLedger = separateTotal(mergeChoices(ledger, { ...plan, choices }, source));
   const conversion = findNewConversion(ledger, mergedLedger);

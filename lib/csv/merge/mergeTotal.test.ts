@@ -39,6 +39,12 @@ describe('a total and accounts', () => {
     ]);
   });
 
+  test('records no sale for a closed investment that is summed into the total', () => {
+    const lines = createLines('Cash,Fund', ['900,1000', '2200,'], '2026-04');
+
+    expect(listNames(importLines(LATER_TOTAL, lines, { keepsTotal: true }))).toEqual(['Total', 'Cash']);
+  });
+
   test('removes a later total if the user prefers the accounts', () => {
     const ledger = importLines(LATER_TOTAL, ACCOUNT_LINES, { keepsTotal: false });
 
