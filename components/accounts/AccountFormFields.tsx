@@ -44,7 +44,7 @@ export function AccountFormFields({ account, control, hasEntries }: AccountFormF
         name="kind"
         render={({ field, fieldState: { error } }) => (
           <>
-            <AccountKindGrid selectedKind={field.value} onSelect={field.onChange} />
+            <AccountKindGrid ref={field.ref} selectedKind={field.value} onSelect={field.onChange} />
             {error?.message !== undefined && <InlineMessage phrase={error.message} />}
           </>
         )}

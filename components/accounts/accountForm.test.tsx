@@ -143,6 +143,12 @@ describe('editing', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/overdrawn in November 2026/);
   });
 
+  test('moves the screen reader to a refused kind', async () => {
+    const adapters = await saveKind('checking', 'Savings');
+
+    expect(getFocusedText(adapters)).toBe('Kind');
+  });
+
   test('names the paid-in amounts that a change of kind removes', async () => {
     await saveKind('investment', 'Savings');
 

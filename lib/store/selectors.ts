@@ -5,7 +5,6 @@ import { calculateIncomePercentage } from '@/lib/domain/calculateIncomePercentag
 import { calculateMonthStats } from '@/lib/domain/calculateMonthStats';
 import { fitSavingsRate } from '@/lib/domain/fitSavingsRate';
 import { getSuggestedMonth } from '@/lib/domain/getSuggestedMonth';
-import type { CalendarDay } from '@/lib/domain/month';
 import type { Goal, Ledger, Month, Settings } from '@/lib/domain/schema';
 
 import type { RootState } from './slices';
@@ -14,7 +13,6 @@ export const selectSettings = (state: RootState): Settings => state.settings;
 export const selectLedger = (state: RootState): Ledger => state.ledger;
 export const selectGoals = (state: RootState): Goal[] => state.ledger.goals;
 export const selectIsOnboarded = (state: RootState): boolean => state.settings.createdAt !== null;
-export const selectToday = (state: RootState): CalendarDay => state.runtime.today;
 export const selectCurrentMonth = (state: RootState): Month => state.runtime.today.month;
 export const selectHasWriteFailed = (state: RootState): boolean => state.runtime.hasWriteFailed;
 
