@@ -11,6 +11,6 @@ export function useShareFile(): (file: SharedFile) => Promise<void> {
     files
       .shareFile(file)
       .catch(() =>
-        showToast('The file couldn’t be shared. Check your phone’s free space and try again.', 'error'),
+        showToast('The file could not be shared. Check your phone’s free space and try again.', 'error'),
       );
 }

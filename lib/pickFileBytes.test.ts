@@ -3,7 +3,7 @@ import { createFakeFiles, createPickedFile } from '@/test/support/createFakeFile
 
 import { pickFileBytes } from './pickFileBytes';
 
-const READ_FAILURE = { ok: false, error: expect.stringContaining('couldn’t be read') };
+const READ_FAILURE = { ok: false, error: expect.stringContaining('could not be read') };
 
 test('returns the name and bytes of the picked file', async () => {
   const files = createFakeFiles();

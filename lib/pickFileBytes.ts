@@ -21,6 +21,6 @@ export async function pickFileBytes(
     }
     return { ok: true, value: { name: file.name, bytes: await file.readBytes() } };
   } catch {
-    return { ok: false, error: 'This file couldn’t be read. Save it to this phone and try again.' };
+    return { ok: false, error: 'This file could not be read. Save it to this phone and try again.' };
   }
 }

@@ -34,7 +34,7 @@ export function BackupScreen(): ReactElement | null {
       setFile(backup);
       await shareFile(backup);
     } catch {
-      showToast('The backup couldn’t be made. Try again.', 'error');
+      showToast('The backup could not be made. Try again.', 'error');
     }
   }
 

@@ -20,7 +20,7 @@ export function ConfirmCodeStep({ code, onBack, onConfirm }: ConfirmCodeStepProp
     .min(1, `Type the four characters of group ${groupNumber}.`)
     .refine(
       (text) => normalizeCode(text) === splitCode(code)[groupIndex],
-      `That isn’t group ${groupNumber}. Go back to compare your copy with the code.`,
+      `That is not group ${groupNumber}. Go back to compare your copy with the code.`,
     );
   const { control, handleSubmit, formState } = useForm<CodeValues>({
     resolver: zodResolver(z.object({ code: groupSchema })),

@@ -40,7 +40,7 @@ export function EnterCodeStep({ control, createdAt, onSubmit, onBack }: EnterCod
     >
       <CodeField control={control} label="Recovery code" onSubmit={onSubmit} />
       <CodeGrid code={normalizeCode(typedText)} isDecorative />
-      <Footnote phrase="Capitals, spaces and hyphens don’t matter. O counts as 0, and I or L as 1." />
+      <Footnote phrase="Capitals, spaces and hyphens do not matter. O counts as 0, and I or L as 1." />
     </FlowStep>
   );
 }

@@ -20,7 +20,7 @@ import { ReviewBackupStep } from './ReviewBackupStep';
 
 const FILE_ERROR_MESSAGES = {
   spreadsheet: 'This is a CSV table, not a backup. You can import it during set-up or from Settings.',
-  notBackup: 'This isn’t a Tallymoon backup. Look for a file whose name starts with “tallymoon-backup”.',
+  notBackup: 'This is not a Tallymoon backup. Look for a file whose name starts with “tallymoon-backup”.',
   malformed: 'This file is damaged, incomplete or not from Tallymoon. Try another copy of the backup.',
   newerVersion: 'A newer version of Tallymoon made this backup. Update the app to restore it.',
   invalid: 'The code is right, but the data in this backup is damaged. Try another backup.',
@@ -73,7 +73,7 @@ export function RestoreFlow({ deviceData, onRestore, onClose }: RestoreFlowProps
 
   async function openBackup(file: BackupFile, code: string): Promise<void> {
     const backup = await decryptBackup(file, code, crypto).catch(() => null);
-    if (!backup) return rejectCode('The code couldn’t be checked. Try again.');
+    if (!backup) return rejectCode('The code could not be checked. Try again.');
     if (!backup.ok) {
       if (backup.error === 'wrongCode') return rejectCode(WRONG_CODE_MESSAGE);
       return rejectFile(FILE_ERROR_MESSAGES[backup.error]);

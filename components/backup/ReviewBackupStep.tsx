@@ -34,7 +34,7 @@ export function ReviewBackupStep({
     const isConfirmed = await confirmAction({
       icon: 'swap-horizontal-outline',
       title: 'Replace all data?',
-      message: `Everything on this phone is replaced: ${replacedData}. This can’t be undone.`,
+      message: `Everything on this phone is replaced: ${replacedData}. This cannot be undone.`,
       confirmLabel: 'Replace all data',
       isDestructive: true,
     });

@@ -16,7 +16,7 @@ export function ShareBackupStep({ fileName, onShare }: ShareBackupStepProps): Re
       flow="backup"
       icon="document-lock-outline"
       title="Keep the file safe"
-      message="Tallymoon can’t tell whether it was saved. Check that it arrived, ideally somewhere other than this phone."
+      message="Tallymoon cannot tell whether it was saved. Check that it arrived, ideally somewhere other than this phone."
       dismissal="close"
       onDismiss={closeScreen}
       footer={<ActionButton label="Done" onPress={closeScreen} />}

@@ -30,7 +30,7 @@ test('renders the code in two columns at font scale 2', async () => {
 
 test.each([
   ['', /^Type the four characters/],
-  ['UUUU', /^That isn’t group/],
+  ['UUUU', /^That is not group/],
 ])('shares nothing if the retyped group is "%s"', async (text, expectedMessage) => {
   const { files } = await renderBackup();
   await pressButton('I have written it down');
@@ -97,7 +97,7 @@ test('reports a failed share', async () => {
 
   await completeBackup();
 
-  expect(screen.getByText(/^The file couldn’t be shared/)).toBeVisible();
+  expect(screen.getByText(/^The file could not be shared/)).toBeVisible();
 });
 
 test('reports a failed encryption', async () => {
@@ -106,7 +106,7 @@ test('reports a failed encryption', async () => {
 
   await completeBackup();
 
-  expect(screen.getByText(/^The backup couldn’t be made/)).toBeVisible();
+  expect(screen.getByText(/^The backup could not be made/)).toBeVisible();
 });
 
 test('Done leaves the flow', async () => {

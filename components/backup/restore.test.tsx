@@ -31,7 +31,7 @@ describe('choosing a file', () => {
   test.each([
     ['truncated.json', /damaged, incomplete/, BACKUP_FIXTURE.text.slice(0, 500)],
     ['balances.csv', /CSV table/, 'month,account,kind,amount,paid_in,net_income'],
-    ['photo.jpg', /isn’t a Tallymoon backup/, 'JFIF'],
+    ['photo.jpg', /is not a Tallymoon backup/, 'JFIF'],
     ['future.json', /newer version/, BACKUP_FIXTURE.text.replace('"version": 1', '"version": 2')],
   ])('rejects %s', async (name, expectedMessage, text) => {
     const adapters = await renderRestore();
@@ -104,7 +104,7 @@ describe('opening a backup', () => {
       await chooseBackupFile(adapters, text);
       if (screen.queryByRole('button', { name: 'Open backup' })) await submitCode(BACKUP_FIXTURE.code);
 
-      expectRejection(adapters, /damaged|isn’t a Tallymoon backup|doesn't open/);
+      expectRejection(adapters, /damaged|is not a Tallymoon backup|doesn't open/);
     });
 
     await fc.assert(property, { numRuns: 20 });
@@ -125,7 +125,7 @@ describe('opening a backup', () => {
 
     await openFixture(adapters);
 
-    expectRejection(adapters, /couldn’t be checked/);
+    expectRejection(adapters, /could not be checked/);
   });
 
   test('going back keeps the typed code for another file', async () => {

@@ -78,7 +78,7 @@ export function BalancesStep({
         <TotalComparison form={form} oldTotal={oldTotal} month={month} isTotalKept={isTotalKept} />
       )}
       {isTotalKept && (
-        <Footnote phrase="The difference counts toward your savings rate. Untick any account that your total left out, so that its balance is not taken for saving." />
+        <Footnote phrase="The difference counts toward your savings rate. Deselect any account that your total left out, so that its balance is not taken for saving." />
       )}
     </FormScreen>
   );

@@ -32,12 +32,12 @@ export function LockOptionsScreen({
   async function selectBiometricMode(methodName: string): Promise<void> {
     const result = await biometrics.authenticateWithBiometrics(`Use ${methodName} for Tallymoon`);
     if (result === 'success') await onSelectMode('biometric');
-    else showToast(`${methodName} did not confirm that it’s you. Nothing was changed.`, 'error');
+    else showToast(`${methodName} did not confirm that it is you. Nothing was changed.`, 'error');
   }
 
   return (
     <StackScreen title="Lock" dismissal="close">
-      <SummaryText phrase="With a lock, Tallymoon checks that it’s you when it starts and after a minute away." />
+      <SummaryText phrase="With a lock, Tallymoon checks that it is you when it starts and after a minute away." />
       <RowGroup>
         <ChoiceRow
           icon="lock-open-outline"

@@ -7,7 +7,7 @@ export function useOwnerAuthentication(): () => Promise<boolean> {
   const showToast = useToast();
   return async () => {
     const isOwner = (await biometrics.authenticateDeviceOwner('Set a new Tallymoon PIN')) === 'success';
-    if (!isOwner) showToast('Your phone did not confirm that it’s you. Nothing was changed.', 'error');
+    if (!isOwner) showToast('Your phone did not confirm that it is you. Nothing was changed.', 'error');
     return isOwner;
   };
 }

@@ -52,7 +52,7 @@ test('reports a file that cannot be shared', async () => {
 
   await exportCsv(/^All balances/, { adapters });
 
-  expect(screen.getByText(/^The file couldn’t be shared/)).toBeVisible();
+  expect(screen.getByText(/^The file could not be shared/)).toBeVisible();
 });
 
 test('reports that an empty ledger has nothing to export', async () => {
