@@ -5,6 +5,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { MonthField } from '@/components/ui/MonthField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { FieldLabel } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/layout';
 import { useAppSelector } from '@/hooks/useStore';
 import { findTotalEndMonth, getMaxIncludeMonth } from '@/lib/domain/accountBounds';
 import type { Account, Month } from '@/lib/domain/schema';
@@ -53,5 +54,5 @@ export function IncludeFromField({ account, month, onChange }: IncludeFromFieldP
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: 6, marginTop: SPACING.sm },
 });

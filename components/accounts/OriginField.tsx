@@ -6,6 +6,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { FieldHandle } from '@/components/ui/useFieldHandle';
+import { SPACING } from '@/constants/layout';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAccounts } from '@/lib/store/selectors';
 
@@ -45,5 +46,5 @@ export function OriginField({ isPreexisting, error, onChange, ref }: OriginField
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: 6, marginTop: SPACING.sm },
 });

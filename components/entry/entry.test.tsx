@@ -27,7 +27,7 @@ test('shows a field for each of 40 accounts', async () => {
 
 describe('saving', () => {
   test('returns to Home with a toast', async () => {
-    await renderApp({ ledger });
+    await renderApp({ ledger, url: '/history' });
 
     await recordMonth('2027-01', { 'Checking balance': '2100' });
 

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { closeScreen } from '@/components/ui/closeScreen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -73,7 +75,8 @@ export function useEntryForm(initialMonth: Month, saleAccountId?: string): Entry
     context,
     savedMonthCount,
     changeMonth,
-    saveAndClose: () => submitForm(() => leaveForm()),
+    saveAndClose: () =>
+      submitForm(() => leaveForm(saleAccountId ? closeScreen : () => router.dismissTo('/'))),
     saveAndOpenPreviousMonth: () =>
       submitForm((updatedLedger) => {
         openMonth(updatedLedger, addMonths(context.month, -1));

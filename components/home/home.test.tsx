@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as chartPaths from '@/components/chart/chartPaths';
 import { createDemoLedger } from '@/dev/ledgers/createDemoLedger';
 import { createLedger } from '@/dev/ledgers/createLedger';
 import { renderApp, restartApp } from '@/test/support/renderApp';
@@ -78,6 +79,16 @@ describe('the main button', () => {
 });
 
 describe('the chart', () => {
+  test('selects a month without rendering the plot again', async () => {
+    await renderApp({ ledger: DEMO_LEDGER });
+    const createSeriesPaths = jest.spyOn(chartPaths, 'createSeriesPaths');
+
+    await performAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
+
+    expect(screen.getByText('November 2026')).toBeVisible();
+    expect(createSeriesPaths).not.toHaveBeenCalled();
+  });
+
   test('summarizes the selected period', async () => {
     await renderApp({ ledger: DEMO_LEDGER });
 

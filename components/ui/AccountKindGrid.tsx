@@ -65,7 +65,7 @@ export function AccountKindGrid({ selectedKind, onSelect, ref }: AccountKindGrid
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: 6, marginTop: SPACING.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   cell: {
     flexBasis: '30%',

@@ -8,8 +8,8 @@ import { useDialogs } from './useDialogs';
 type DiscardGuard = {
   /** Resolves to true if there are no changes or the user agrees to discard them. */
   confirmDiscard(): Promise<boolean>;
-  /** Closes the form without the question, after the changes were saved. */
-  leaveForm(): void;
+  /** Navigates away without the question, after the changes were saved. */
+  leaveForm(navigate?: () => void): void;
 };
 
 /** Asks before any navigation, including Android's Back, removes a form with changes. */
@@ -34,9 +34,9 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     if (isLeavingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  function leaveForm(): void {
+  function leaveForm(navigate: () => void = closeScreen): void {
     isLeavingRef.current = true;
-    closeScreen();
+    navigate();
   }
 
   return { confirmDiscard, leaveForm };
