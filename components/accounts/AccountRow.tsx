@@ -25,6 +25,7 @@ export function AccountRow({ summary, ...accessibilityProps }: AccountRowProps):
       valueColor={isArchived ? 'textMuted' : 'text'}
       onPress={() => router.navigate({ pathname: '/account/[id]', params: { id: account.id } })}
       {...(latestStat && getBalanceProps(latestStat))}
+      {...(isArchived && latestStat && { detail: 'last balance', detailColor: 'textMuted' })}
       {...accessibilityProps}
     />
   );

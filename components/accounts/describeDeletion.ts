@@ -3,7 +3,6 @@ import { findTotalEndMonth } from '@/lib/domain/accountBounds';
 import { calculateAccountHistory, listStoredBalances } from '@/lib/domain/calculateAccountHistory';
 import { hasOnlyAccount } from '@/lib/domain/deleteAccount';
 import type { Account, Ledger, Month } from '@/lib/domain/schema';
-import { formatCount } from '@/lib/format/formatCount';
 import { formatList } from '@/lib/format/formatList';
 import { formatMonth } from '@/lib/format/formatMonth';
 import { joinPhrases, type Phrase } from '@/lib/format/phrase';
@@ -20,11 +19,15 @@ export function describeDeletion(account: Account, ledger: Ledger): Phrase {
   const emptiedMonths = ledger.entries
     .filter((entry) => hasOnlyAccount(entry, account.id))
     .map(({ month }) => month);
+  const emptiedText =
+    emptiedMonths.length > 1 && emptiedMonths.length === monthNames.length
+      ? `those ${emptiedMonths.length} months`
+      : formatList(emptiedMonths.map(formatMonth));
   return joinPhrases(
     [
       `This removes ${balancesText} for good, and recalculates your net worth and savings rate.`,
       emptiedMonths.length > 0 &&
-        `It also removes ${formatCount(emptiedMonths.length, 'month')} with no other balance, including pay and notes: ${formatList(emptiedMonths.map(formatMonth))}.`,
+        `With no other balance left, it also removes ${emptiedText}, including pay and notes.`,
       !account.isPreexisting && describeSavingEffect(account, ledger, emptiedMonths),
     ],
     ' ',

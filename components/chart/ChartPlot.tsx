@@ -1,6 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { DURATION_MS } from '@/constants/motion';
@@ -15,7 +20,7 @@ type ChartPlotProps = { series: ChartSeries[]; ticks: Cents[]; scale: ChartScale
 /** The grid lines and the series, which draw in once from the left. */
 export function ChartPlot({ series, ticks, scale, size }: ChartPlotProps): ReactElement {
   const colors = useColors();
-  const drawnFraction = useSharedValue(0);
+  const drawnFraction = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => {
     drawnFraction.set(withTiming(1, { duration: DURATION_MS.draw }));
   }, [drawnFraction]);

@@ -46,13 +46,13 @@ export function RedemptionMonthField({
         <View role="radiogroup" aria-label={question}>
           <RowGroup>
             <ChoiceRow
-              title={`Yes, ${formatMonthName(currentMonth)}’s do`}
-              subtitle="I spent it before recording them"
+              title={`Yes, ${formatMonthName(currentMonth)} shows it`}
+              subtitle={`I spent it before recording ${formatMonthName(currentMonth)}`}
               isChecked={month !== null && month <= currentMonth}
               onPress={() => onChange(currentMonth)}
             />
             <ChoiceRow
-              title={`No, ${formatMonthName(nextMonth)}’s will`}
+              title={`No, ${formatMonthName(nextMonth)} will show it`}
               subtitle={`I spent it after recording ${formatMonthName(currentMonth)}`}
               isChecked={month === nextMonth}
               onPress={() => onChange(nextMonth)}

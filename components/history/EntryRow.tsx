@@ -9,13 +9,13 @@ import { MonthBadge } from '@/components/ui/IconBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDialogs } from '@/components/ui/useDialogs';
 import { SPACING } from '@/constants/layout';
+import { useHasMonthBadge } from '@/hooks/useHasMonthBadge';
 import type { EntryItem } from '@/lib/domain/listHistoryYears';
 import { formatMonth, formatMonthName } from '@/lib/format/formatMonth';
 import { joinPhrases } from '@/lib/format/phrase';
 
 import { listEntryMarks } from './listEntryMarks';
 import { RemovalSwipeable } from './RemovalSwipeable';
-import { useHasMonthBadge } from './useHasMonthBadge';
 import { useRemoveMonth } from './useRemoveMonth';
 
 /** A longer mark takes the full width below the row instead of the narrow column beside the amounts. */

@@ -3,24 +3,25 @@ import type { ReactElement } from 'react';
 import { openEntry } from '@/components/entry/openEntry';
 import { Chip } from '@/components/ui/ChipButton';
 import { GroupedRow } from '@/components/ui/GroupedRow';
-import { MonthBadge } from '@/components/ui/IconBadge';
+import { IconBadge, MonthBadge } from '@/components/ui/IconBadge';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useHasMonthBadge } from '@/hooks/useHasMonthBadge';
 import type { GapItem } from '@/lib/domain/listHistoryYears';
 import { addMonths, getYear } from '@/lib/domain/month';
 import { formatMonth, formatMonthName, formatShortMonth } from '@/lib/format/formatMonth';
 import type { Phrase } from '@/lib/format/phrase';
 
-import { useHasMonthBadge } from './useHasMonthBadge';
-
 export function GapRow({ item }: { item: GapItem }): ReactElement {
   const { month, monthCount } = item;
   const hasBadge = useHasMonthBadge();
+  const hasLargeText = useHasLargeText();
   return (
     <GroupedRow
       leading={hasBadge && <MonthBadge month={month} isGap />}
       title={describePeriod(item)}
       titleColor="textMuted"
       subtitle={monthCount === 1 ? 'No entry' : `No entry for ${monthCount} months`}
-      trailing={<Chip icon="add" text="Add" />}
+      trailing={hasLargeText ? <IconBadge icon="add" /> : <Chip icon="add" text="Add" />}
       accessibilityHint={`Adds ${formatMonth(month)}`}
       onPress={() => openEntry(month)}
     />

@@ -4,6 +4,7 @@ import { NextGoalSection } from '@/components/goals/NextGoalSection';
 import { InvestmentsSection } from '@/components/investments/InvestmentsSection';
 import { SummaryText } from '@/components/ui/SummaryText';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useHasTallWindow } from '@/hooks/useHasTallWindow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCurrentMonth, selectMonthStats } from '@/lib/store/selectors';
 
@@ -17,13 +18,15 @@ import { RecordButton } from './RecordButton';
 export function HomeScreen(): ReactElement {
   const latestStat = useAppSelector(selectMonthStats).at(-1);
   const currentMonth = useAppSelector(selectCurrentMonth);
+  const hasTallWindow = useHasTallWindow();
   return (
     <TabScreen title="Home" actions={<HomeActions hasAmounts={latestStat !== undefined} />}>
       {latestStat ? (
         <>
           <SummaryText phrase={describeNetWorth(latestStat, currentMonth)} />
+          {!hasTallWindow && <RecordButton latestMonth={latestStat.month} />}
           <NetWorthCard latestStat={latestStat} />
-          <RecordButton latestMonth={latestStat.month} />
+          {hasTallWindow && <RecordButton latestMonth={latestStat.month} />}
         </>
       ) : (
         <>

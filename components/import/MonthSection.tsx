@@ -8,6 +8,7 @@ import { ModalSheet } from '@/components/ui/ModalSheet';
 import { useOverlay } from '@/components/ui/OverlayProvider';
 import { RowGroup, RowGroupItem } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useHasMonthBadge } from '@/hooks/useHasMonthBadge';
 import type { MonthPreview } from '@/lib/csv/merge/createImportPreview';
 import type { Omission } from '@/lib/csv/series/series';
 import { formatList } from '@/lib/format/formatList';
@@ -75,9 +76,10 @@ function MonthSheet({ months, onClose }: { months: MonthPreview[]; onClose: () =
 
 function MonthRow(preview: MonthPreview): ReactElement {
   const { month, status, netWorth, fileTotal, differsFromFileTotal } = preview;
+  const hasBadge = useHasMonthBadge();
   return (
     <GroupedRow
-      leading={<MonthBadge month={month} />}
+      leading={hasBadge && <MonthBadge month={month} />}
       title={formatMonth(month)}
       subtitle={describeStatus(preview)}
       subtitleColor={status === 'changed' ? 'warning' : undefined}

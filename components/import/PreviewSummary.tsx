@@ -33,6 +33,10 @@ export function PreviewSummary({ fileName, plan, preview }: PreviewSummaryProps)
           />
           <Divider />
           <FigureColumns figures={listFigures(months, lastMonth)} />
+          {totalDifference && <InlineMessage tone="warning" phrase={totalDifference} />}
+          {preview.warnings.map((warning) => (
+            <InlineMessage key={warning} tone="warning" phrase={warning} />
+          ))}
           {months.length > 1 && (
             <LineChart
               height={CHART_HEIGHT}
@@ -46,10 +50,6 @@ export function PreviewSummary({ fileName, plan, preview }: PreviewSummaryProps)
               ]}
             />
           )}
-          {totalDifference && <InlineMessage tone="warning" phrase={totalDifference} />}
-          {preview.warnings.map((warning) => (
-            <InlineMessage key={warning} tone="warning" phrase={warning} />
-          ))}
         </Surface>
       )}
     </>

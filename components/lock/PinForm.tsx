@@ -66,7 +66,13 @@ export function PinForm({
     >
       <View style={styles.prompt}>
         {height >= MIN_WINDOW_HEIGHT_FOR_LOGO && <Logo size={60} />}
-        <AppText ref={titleRef} role="heading" variant="heading" style={styles.title}>
+        <AppText
+          ref={titleRef}
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <PinDots digitCount={pin.length} />
@@ -98,6 +104,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, maxWidth: 430, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.md },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.md },
   title: { fontSize: 22, lineHeight: 28, textAlign: 'center' },
-  message: { minHeight: 56, alignItems: 'center', justifyContent: 'center' },
+  message: { minHeight: 56, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.sm },
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.xs, paddingTop: SPACING.lg },
 });

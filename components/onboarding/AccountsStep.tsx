@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { screenStyles } from '@/components/ui/ScreenFrame';
 import { StepIntro } from '@/components/ui/StepIntro';
 import { ACCOUNT_KINDS } from '@/constants/accountKinds';
 
@@ -34,7 +38,13 @@ const START_CHOICES = [
 export function AccountsStep(): ReactElement {
   const { draft, updateDraft } = useOnboarding();
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isMotionReduced = useReducedMotion();
   const isListEmpty = draft.startMode === 'accounts' && draft.accounts.length === 0;
+
+  function scrollToSuggestions(): void {
+    if (isListEmpty) scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }
 
   function submitStep(): void {
     setHasSubmitted(isListEmpty);
@@ -44,6 +54,7 @@ export function AccountsStep(): ReactElement {
   return (
     <StepScreen
       stepNumber={3}
+      scrollRef={scrollRef}
       onContinue={submitStep}
       error={
         hasSubmitted && isListEmpty ? 'Add at least one account, or start with a single total.' : undefined
@@ -61,7 +72,9 @@ export function AccountsStep(): ReactElement {
         ))}
       </RowGroup>
       {draft.startMode === 'accounts' && (
-        <AccountDraftList drafts={draft.accounts} onChange={(accounts) => updateDraft({ accounts })} />
+        <View style={screenStyles.blocks} onLayout={scrollToSuggestions}>
+          <AccountDraftList drafts={draft.accounts} onChange={(accounts) => updateDraft({ accounts })} />
+        </View>
       )}
     </StepScreen>
   );

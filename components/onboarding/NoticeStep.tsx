@@ -43,7 +43,7 @@ export function NoticeStep(): ReactElement {
         />
         <GroupedRow
           icon="people-outline"
-          title="No judgement"
+          title="No judgment"
           subtitle="There are no scores and no comparisons with other people."
         />
         <GroupedRow

@@ -1,19 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { FormScreen } from '@/components/ui/FormScreen';
+import { FormScreen, type FormScreenProps } from '@/components/ui/FormScreen';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import type { PressHandler } from '@/components/ui/TouchTarget';
 
 const STEP_COUNT = 4;
 
-type StepScreenProps = {
+type StepScreenProps = Pick<FormScreenProps, 'hasList' | 'scrollRef' | 'children'> & {
   stepNumber: number;
   continueLabel?: string;
   onContinue: PressHandler;
   error?: string;
-  hasList?: boolean;
-  children: ReactNode;
 };
 
 export function StepScreen({

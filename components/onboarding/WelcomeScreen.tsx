@@ -8,18 +8,22 @@ import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Logo } from '@/components/ui/Logo';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenFrame, screenStyles, useContentStyle } from '@/components/ui/ScreenFrame';
+import { Divider } from '@/components/ui/Surface';
 import { SPACING } from '@/constants/layout';
+import { useHasTallWindow } from '@/hooks/useHasTallWindow';
 
 export function WelcomeScreen(): ReactElement {
   const footerStyle = useContentStyle('homeBar');
+  const hasTallWindow = useHasTallWindow();
+  const titleVariant = hasTallWindow ? 'title' : 'headline';
   return (
     <ScreenFrame hasGradient>
       <ScrollView tabIndex={0} contentContainerStyle={[screenStyles.column, styles.content]}>
         <View style={styles.intro}>
-          <Logo size={80} />
-          <AppText role="heading" variant="title" style={styles.title}>
+          <Logo size={hasTallWindow ? 80 : 48} />
+          <AppText role="heading" variant={titleVariant} style={styles.title}>
             Once a month,{'\n'}
-            <AppText variant="title" color="accent">
+            <AppText variant={titleVariant} color="accent">
               see where you stand.
             </AppText>
           </AppText>
@@ -41,6 +45,7 @@ export function WelcomeScreen(): ReactElement {
           <GroupedRow icon="leaf-outline" title="No pressure" subtitle="A skipped month is simply a gap" />
         </RowGroup>
       </ScrollView>
+      {!hasTallWindow && <Divider />}
       <View style={[footerStyle, styles.footer]}>
         <ActionButton label="Get started" onPress={() => router.navigate('/onboarding/currency')} />
         <ActionButton

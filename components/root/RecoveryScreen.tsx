@@ -15,7 +15,7 @@ import type { RecoveryActions } from './useStartup';
 
 const FAILURE_MESSAGES: Record<LoadFailure['cause'], string> = {
   readFailed:
-    'Your phone did not hand over the saved data. Nothing has been changed. Try again, or close the app and reopen it.',
+    'The saved data could not be read. Nothing has been changed. Try again, or close the app and reopen it.',
   invalid: 'The saved data is damaged. Nothing has been changed or overwritten.',
   newerVersion: 'A newer version of Tallymoon saved it. Nothing has been changed. Update the app to open it.',
 };

@@ -8,6 +8,7 @@ import { screenStyles } from '@/components/ui/ScreenFrame';
 import { Divider } from '@/components/ui/Surface';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { flushChanges } from '@/lib/store/saveThunks';
@@ -34,6 +35,7 @@ function WriteFailureBanner(): ReactElement {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const hasLargeText = useHasLargeText();
 
   async function retryWrite(): Promise<void> {
     if ((await dispatch(flushChanges())) === 'saved') showToast('Your changes are saved');
@@ -44,7 +46,13 @@ function WriteFailureBanner(): ReactElement {
     <View style={{ paddingTop: insets.top, backgroundColor: colors.surface }}>
       <View style={[screenStyles.column, styles.banner]}>
         <View style={styles.message}>
-          <InlineMessage phrase="Your latest changes are not saved yet. They stay here while the app is open." />
+          <InlineMessage
+            phrase={
+              hasLargeText
+                ? 'Changes not saved yet.'
+                : 'Your latest changes are not saved yet. They stay here while the app is open.'
+            }
+          />
         </View>
         <ChipButton text="Retry" onPress={retryWrite} />
       </View>

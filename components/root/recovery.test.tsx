@@ -21,7 +21,7 @@ async function renderStoredText(storedText, { isReadFailing = false, adapters = 
 describe.each([
   ['damaged data', DAMAGED_TEXT, {}, /is damaged/],
   ['data of a newer version', '{"version":2}', {}, /newer version/],
-  ['a failed read', VALID_TEXT, { isReadFailing: true }, /did not hand over/],
+  ['a failed read', VALID_TEXT, { isReadFailing: true }, /could not be read/],
 ])('%s', (_, storedText, options, expectedMessage) => {
   test('is explained', async () => {
     await renderStoredText(storedText, options);

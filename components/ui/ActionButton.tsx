@@ -10,6 +10,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget, type PressHandler } from './TouchTarget';
 
+/** Keeps most labels on one line, so that fixed buttons leave room for the content that scrolls. */
+const MAX_FONT_SCALE = 1.5;
+
 export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; text: ColorName }> = {
@@ -51,7 +54,12 @@ export function ActionButton({
       ) : (
         icon && <Icon name={icon} color={text} />
       )}
-      <AppText variant="button" color={text} style={[styles.label, variant !== 'primary' && SEMIBOLD]}>
+      <AppText
+        variant="button"
+        color={text}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.label, variant !== 'primary' && SEMIBOLD]}
+      >
         {label}
       </AppText>
     </TouchTarget>

@@ -10,8 +10,10 @@ import {
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { CHARACTER_WIDTH_RATIO, TEXT_VARIANTS } from '@/constants/typography';
+import { useCardWidth } from '@/hooks/useCardWidth';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { AMOUNT_MASK } from '@/lib/format/amountFormatter';
 import { parseAmount } from '@/lib/format/parseAmount';
 
@@ -21,8 +23,8 @@ import { useFieldHandle, type FieldHandle } from './useFieldHandle';
 
 const { fontFamily, fontSize, fontVariant } = TEXT_VARIANTS.inputAmount;
 const MIN_WIDTH = 128;
-/** The largest scale at which the longest amount fits on one line of a 320-point screen. */
-const MAX_FONT_SCALE = 1.25;
+/** The largest scale at which the field fits beside a chip on a 390-point screen. */
+const MAX_FONT_SCALE = 1.5;
 
 type AmountFieldProps = Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing'> & {
   /** The accessible name. The row around the field shows the visible label and the error. */
@@ -50,20 +52,30 @@ export function AmountField({
   const colors = useColors();
   const themeProps = useInputThemeProps();
   const { currencySymbol, decimalSeparator, formatNumber, isHidden } = useFormatter();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const systemFontScale = useWindowDimensions().fontScale;
+  const maxTextWidth = useCardWidth() - SPACING.lg - SPACING.md;
+  const hasLargeText = useHasLargeText();
   const inputRef = useFieldHandle(ref);
   const [isFocused, setIsFocused] = useState(false);
 
   const amount = parseAmount(value, decimalSeparator);
   const unparsedText = isHidden && value !== '' ? AMOUNT_MASK : value;
   const formattedText = amount.ok ? formatNumber(amount.value, { isExact: true }) : unparsedText;
+  const symbolLength = currencySymbol.length + 0.5;
+  const textLength = Math.max(value.length, formattedText.length);
+  const fittedScale = maxTextWidth / ((symbolLength + textLength) * fontSize * CHARACTER_WIDTH_RATIO);
+  const maxFontScale = Math.max(1, Math.min(fittedScale, MAX_FONT_SCALE));
+  const fontScale = Math.min(systemFontScale, maxFontScale);
   const characterWidth = fontSize * fontScale * CHARACTER_WIDTH_RATIO;
-  const symbolWidth = SPACING.lg + (currencySymbol.length + 0.5) * characterWidth;
-  const textWidth = Math.max(value.length, formattedText.length) * characterWidth;
-  const width = Math.max(MIN_WIDTH * fontScale, symbolWidth + textWidth + SPACING.md);
+  const symbolWidth = SPACING.lg + symbolLength * characterWidth;
+  const width = Math.max(MIN_WIDTH * fontScale, symbolWidth + textLength * characterWidth + SPACING.md);
 
   return (
-    <InputFrame isFocused={isFocused} hasError={error !== undefined} style={[styles.frame, { width }]}>
+    <InputFrame
+      isFocused={isFocused}
+      hasError={error !== undefined}
+      style={[styles.frame, { width }, hasLargeText && styles.growing]}
+    >
       <TextInput
         ref={inputRef}
         aria-label={label}
@@ -75,7 +87,7 @@ export function AmountField({
         autoComplete="off"
         // On Android, a right-aligned single-line input keeps a drag from scrolling the form.
         multiline={Platform.OS === 'android'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         {...themeProps}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
@@ -86,14 +98,14 @@ export function AmountField({
         style={[styles.input, { color: colors.text, paddingLeft: symbolWidth }]}
       />
       <View aria-hidden style={[styles.overlay, !isFocused && { backgroundColor: colors.surfaceRaised }]}>
-        <AppText variant="inputAmount" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="inputAmount" color="textMuted" maxFontSizeMultiplier={maxFontScale}>
           {currencySymbol}
         </AppText>
         {!isFocused && (
           <AppText
             variant="inputAmount"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.formattedText}
           >
             {formattedText}
@@ -106,6 +118,7 @@ export function AmountField({
 
 const styles = StyleSheet.create({
   frame: { maxWidth: '100%' },
+  growing: { flexGrow: 1 },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingRight: SPACING.md,

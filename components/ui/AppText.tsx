@@ -5,8 +5,7 @@ import type { ColorName } from '@/constants/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 
-/** Text stops growing at this size, as system titles do, so that single words still fit on a line. */
-const MAX_SCALED_FONT_SIZE = 40;
+import { getMaxFontScale } from './getMaxFontScale';
 
 export type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorName; ref?: Ref<Text> };
 
@@ -18,9 +17,10 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colors = useColors();
   const variantStyle = TEXT_VARIANTS[variant];
+  const text = typeof textProps.children === 'string' ? textProps.children : '';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / variantStyle.fontSize}
+      maxFontSizeMultiplier={getMaxFontScale(text, variant)}
       {...textProps}
       style={[variantStyle, { color: colors[color] }, style]}
     />

@@ -51,7 +51,13 @@ export function ChipButton({ label, onPress, ...chipProps }: ChipButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     minHeight: 30,
     flexDirection: 'row',

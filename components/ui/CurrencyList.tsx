@@ -34,7 +34,7 @@ export function CurrencyList({ selectedCode, onSelect, header }: CurrencyListPro
           <TextField
             label="Search currencies"
             isLabelHidden
-            placeholder="Search by name, code or country"
+            placeholder="Search"
             value={query}
             onChangeText={setQuery}
             autoCorrect={false}

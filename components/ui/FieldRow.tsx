@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_ROW_HEIGHT, SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Phrase } from '@/lib/format/phrase';
 
 import { AppText } from './AppText';
@@ -9,7 +10,7 @@ import { InlineMessage } from './InlineMessage';
 import { PhraseText } from './PhraseText';
 
 /** The controls move below the title if they would leave it less than this width. */
-const MIN_TITLE_WIDTH = 104;
+const MIN_TITLE_WIDTH = 92;
 
 type FieldRowProps = {
   title: string;
@@ -24,6 +25,7 @@ type FieldRowProps = {
 /** A titled row in a `RowGroup` with an input at its end and the input's error below. */
 export function FieldRow({ title, hint, error, children, footer }: FieldRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       <View style={styles.line}>
@@ -31,7 +33,7 @@ export function FieldRow({ title, hint, error, children, footer }: FieldRowProps
           <AppText variant="row">{title}</AppText>
           {!!hint && <PhraseText phrase={hint} variant="secondary" color="textMuted" />}
         </View>
-        <View style={styles.line}>{children}</View>
+        <View style={[styles.line, hasLargeText && styles.fullWidth]}>{children}</View>
       </View>
       {error !== undefined && <InlineMessage phrase={error} />}
       {footer}
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
+  fullWidth: { width: '100%' },
   titleColumn: { flexGrow: 1, flexShrink: 1 },
 });

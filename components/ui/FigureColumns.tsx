@@ -7,6 +7,7 @@ import { CHARACTER_WIDTH_RATIO, TEXT_VARIANTS } from '@/constants/typography';
 import { useCardWidth } from '@/hooks/useCardWidth';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatPhrase, joinPhrases, speakPhrase, type Phrase } from '@/lib/format/phrase';
 
 import { AppText } from './AppText';
@@ -58,11 +59,12 @@ export function FigureColumns({
 function useColumnCount(figures: Figure[], variant: ValueVariant): number {
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const characterCount = Math.max(...figures.map(({ value }) => formatPhrase(value, formatter).length));
   const valueWidth = characterCount * TEXT_VARIANTS[variant].fontSize * CHARACTER_WIDTH_RATIO;
   const cellWidth = Math.max(valueWidth, MIN_COLUMN_WIDTH) * fontScale + 2 * SPACING.md;
   const maxColumnCount = Math.max(1, Math.floor((useCardWidth() + 2 * SPACING.md) / cellWidth));
-  const rowCount = Math.ceil(figures.length / Math.min(maxColumnCount, 3));
+  const rowCount = Math.ceil(figures.length / Math.min(maxColumnCount, hasLargeText ? 1 : 3));
   return Math.ceil(figures.length / rowCount);
 }
 

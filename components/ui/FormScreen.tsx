@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,10 +15,11 @@ import { ScreenFrame, screenStyles } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Divider } from './Surface';
 
-type FormScreenProps = ScreenHeaderProps & {
+export type FormScreenProps = ScreenHeaderProps & {
   footer: ReactNode;
   /** Leaves scrolling to `children`, for a virtualized list. */
   hasList?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 };
 
@@ -25,6 +27,7 @@ type FormScreenProps = ScreenHeaderProps & {
 export function FormScreen({
   footer,
   hasList = false,
+  scrollRef,
   children,
   dismissal = 'close',
   ...headerProps
@@ -46,6 +49,7 @@ export function FormScreen({
         </KeyboardAvoidingView>
       ) : (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           tabIndex={0}
           bottomOffset={footerHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from '
 import type { ColorName } from '@/constants/colors';
 import { MIN_ROW_HEIGHT, SPACING } from '@/constants/layout';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatPhrase, joinPhrases, speakPhrase, type Phrase } from '@/lib/format/phrase';
 
 import { AppText } from './AppText';
@@ -26,6 +27,7 @@ export type GroupedRowProps = AccessibilityProps & {
   detailColor?: ColorName;
   /** The sentence for screen readers. It defaults to the four texts in order. */
   spokenPhrase?: Phrase;
+  /** Omitted with large text, which needs its width. */
   icon?: IconName;
   /** Non-interactive content in place of `icon`. */
   leading?: ReactNode;
@@ -48,19 +50,20 @@ export function GroupedRow({
   spokenPhrase,
   icon,
   onPress,
-  leading = icon && <IconBadge icon={icon} color={titleColor} />,
+  leading,
   trailing = onPress && <Icon name="chevron-forward" size={16} color="textMuted" />,
   control,
   ...accessibilityProps
 }: GroupedRowProps): ReactElement {
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const label = speakPhrase(spokenPhrase ?? joinPhrases([title, subtitle, value, detail], ', '), formatter);
   const rowStyle = [styles.row, !control && styles.endPadding];
 
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && !hasLargeText && <IconBadge icon={icon} color={titleColor} />)}
       <View style={styles.columns}>
         <View style={[styles.titleColumn, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText variant="row" color={titleColor}>
@@ -73,12 +76,12 @@ export function GroupedRow({
           )}
         </View>
         {!!value && (
-          <View style={styles.valueColumn}>
-            <AppText variant="rowAmount" color={valueColor} style={styles.value}>
+          <View style={[styles.valueColumn, hasLargeText && styles.fullWidth]}>
+            <AppText variant="rowAmount" color={valueColor} style={!hasLargeText && styles.value}>
               {formatPhrase(value, formatter)}
             </AppText>
             {!!detail && (
-              <AppText variant="secondary" color={detailColor} style={styles.value}>
+              <AppText variant="secondary" color={detailColor} style={!hasLargeText && styles.value}>
                 {formatPhrase(detail, formatter)}
               </AppText>
             )}
@@ -128,5 +131,6 @@ const styles = StyleSheet.create({
   titleColumn: { flexGrow: 1, flexShrink: 1 },
   // Yoga ignores the `flexBasis` of a row's only flexible child, so its sibling must be flexible too.
   valueColumn: { flexShrink: 1, maxWidth: '100%' },
+  fullWidth: { width: '100%' },
   value: { textAlign: 'right' },
 });

@@ -18,7 +18,7 @@ export function InputFrame({ isFocused, hasError, style, children }: InputFrameP
     <View
       style={[
         styles.frame,
-        { backgroundColor: colors.surfaceRaised },
+        { backgroundColor: colors.surfaceRaised, borderColor: colors.border },
         isFocused && { borderColor: colors.text },
         hasError && { borderColor: colors.danger },
         style,
@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     borderWidth: 1,
-    borderColor: 'transparent',
     borderRadius: RADIUS.input,
     overflow: 'hidden',
   },

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
 import { useColors } from '@/hooks/useColors';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useInitialFocus } from '@/hooks/useInitialFocus';
 import type { Phrase } from '@/lib/format/phrase';
 
@@ -15,6 +16,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { ModalLayer } from './ModalLayer';
 import { PhraseText } from './PhraseText';
+import { Divider } from './Surface';
 
 export type Question<Value> = {
   icon: IconName;
@@ -37,6 +39,7 @@ export function QuestionDialog<Value>({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const titleRef = useInitialFocus();
+  const hasLargeText = useHasLargeText();
   return (
     <ModalLayer
       title={title}
@@ -47,14 +50,19 @@ export function QuestionDialog<Value>({
         entering={FadeInDown.duration(DURATION_MS.entrance)}
         style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={styles.icon}>
-            <IconBadge icon={icon} isLarge />
-          </View>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {!hasLargeText && (
+            <View style={styles.icon}>
+              <IconBadge icon={icon} isLarge />
+            </View>
+          )}
           <AppText ref={titleRef} role="heading" variant="heading" style={styles.text}>
             {title}
           </AppText>
-          <PhraseText phrase={message} color="textSecondary" style={[styles.text, styles.message]} />
+          <PhraseText phrase={message} color="textSecondary" style={styles.text} />
+        </ScrollView>
+        {hasLargeText && <Divider />}
+        <View style={styles.actions}>
           {answers.map(({ value, label, variant = 'secondary' }) => (
             <ActionButton key={label} label={label} variant={variant} onPress={() => onClose(value)} />
           ))}
@@ -63,7 +71,7 @@ export function QuestionDialog<Value>({
             variant={answers.length > 1 ? 'plain' : 'secondary'}
             onPress={onClose}
           />
-        </ScrollView>
+        </View>
       </Animated.View>
     </ModalLayer>
   );
@@ -72,8 +80,8 @@ export function QuestionDialog<Value>({
 const styles = StyleSheet.create({
   layer: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xl },
   dialog: { width: '100%', maxWidth: 380, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.sm, padding: 20 },
+  content: { gap: SPACING.sm, padding: 20, paddingBottom: SPACING.xs },
+  actions: { gap: SPACING.sm, padding: 20, paddingTop: SPACING.md },
   icon: { alignItems: 'center', paddingVertical: SPACING.xs },
   text: { textAlign: 'center' },
-  message: { marginBottom: SPACING.sm },
 });

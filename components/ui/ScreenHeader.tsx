@@ -30,7 +30,7 @@ export function ScreenHeader({
       ) : (
         <IconButton icon="close" label="Close" onPress={onDismiss} />
       )}
-      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.15} style={styles.title}>
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>

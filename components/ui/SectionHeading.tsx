@@ -2,14 +2,16 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type Text } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { AppText } from './AppText';
 
 type SectionHeadingProps = { title: string; action?: ReactNode; ref?: Ref<Text> };
 
 export function SectionHeading({ title, action, ref }: SectionHeadingProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={[styles.row, action ? styles.withAction : styles.withoutAction]}>
+    <View style={[styles.row, action && !hasLargeText ? styles.compact : styles.spaced]}>
       <AppText ref={ref} role="heading" variant="section" color="textMuted" style={styles.title}>
         {title}
       </AppText>
@@ -26,8 +28,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  withoutAction: { marginTop: SPACING.sm },
+  spaced: { marginTop: SPACING.sm },
   // Offsets the invisible part of the action's touch target.
-  withAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+  compact: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
   title: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ test.beforeEach(async ({ page }) => {
 test('removes a swiped month after confirmation', async ({ page }) => {
   await pressButtons(page, 'Remove month');
 
-  await expect(getText(page, /^You have recorded 5 months/)).toBeVisible();
+  await expect(getText(page, /^You have recorded 5\smonths/)).toBeVisible();
 });
 
 test('closes a swiped row if its removal is cancelled', async ({ page }) => {

@@ -90,3 +90,5 @@ defineState(
   },
   SALE_LEDGER,
 );
+
+defineState('entry-month-picker', '/entry?scenario=demo', (page) => pressButtons(page, /^Month: /));

@@ -79,9 +79,10 @@ export function createAmountFormatter(currency: string, region: Region, isHidden
         ticks.some((tick) => Math.abs(tick) >= size) && ticks.every((tick) => tick % (size / 100) === 0),
     );
     return ticks.map((tick) => {
-      if (isHidden || !unit || tick === 0) return formatAmount(tick);
-      const digits = String(Math.abs(tick) / unit.size).replace('.', decimalSeparator);
-      return getSign(tick, {}) + prefix + digits + unit.letter + suffix;
+      const tickUnit = unit && AXIS_UNITS.find(({ size }) => size <= Math.min(unit.size, Math.abs(tick)));
+      if (isHidden || !tickUnit) return formatAmount(tick);
+      const digits = String(Math.abs(tick) / tickUnit.size).replace('.', decimalSeparator);
+      return getSign(tick, {}) + prefix + digits + tickUnit.letter + suffix;
     });
   }
 
