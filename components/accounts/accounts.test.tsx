@@ -205,7 +205,7 @@ describe('deleting', () => {
   test('names the months that it leaves empty', async () => {
     await openConfirmation();
 
-    expect(screen.getByText(/also removes 1 month with no other balance.*: November 2026/)).toBeVisible();
+    expect(screen.getByText(/also removes November 2026, including pay and notes/)).toBeVisible();
   });
 
   describe('after a conversion', () => {

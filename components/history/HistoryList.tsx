@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
 
 import { RowGroupItem } from '@/components/ui/RowGroup';
@@ -20,7 +20,8 @@ const INITIAL_CELL_COUNT = 9;
 const RENDER_WINDOW_SIZE = 5;
 
 export function HistoryList({ header }: { header: ReactElement }): ReactElement {
-  const historyYears = useAppSelector(selectHistoryYears);
+  // Deferred, so that a save does not wait for the rows of this tab while it is in the background.
+  const historyYears = useDeferredValue(useAppSelector(selectHistoryYears));
   const contentStyle = useContentStyle('tabBar');
   const listRef = useRef<SectionList<HistoryItem, HistoryYear>>(null);
   useScrollToTop(listRef);

@@ -1,6 +1,6 @@
 import { useDialogs } from '@/components/ui/useDialogs';
 import { useSaveChange } from '@/hooks/useSaveChange';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppStore } from '@/hooks/useStore';
 import { createRemovalPlan, removeEntry, removeEntryKeepingPaidIn } from '@/lib/domain/removeEntry';
 import type { Month } from '@/lib/domain/schema';
 import { formatMonth } from '@/lib/format/formatMonth';
@@ -11,11 +11,13 @@ import { createPaidInQuestion, describeRemoval } from './removalQuestions';
 
 /** Returns a function that removes the entry of `month` after confirmation. Cancelling changes nothing. */
 export function useRemoveMonth(month: Month): () => Promise<void> {
-  const ledger = useAppSelector(selectLedger);
+  const store = useAppStore();
   const { askQuestion, confirmAction } = useDialogs();
   const saveChange = useSaveChange();
 
   return async () => {
+    // Read on demand, because a subscription would render every row on each save.
+    const ledger = selectLedger(store.getState());
     const entry = ledger.entries.find((candidate) => candidate.month === month);
     if (!entry) return;
 

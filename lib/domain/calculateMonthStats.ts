@@ -30,7 +30,7 @@ export type MonthStat = BalanceSummary & {
 };
 
 /** One account during the pass over the entries. Its kind's rules are looked up once, not for each balance. */
-type AccountCursor = { account: Account; sign: number; isPriced: boolean; lastAmount: Cents | null };
+type AccountCursor = { account: Account; sign: number; isMarketValued: boolean; lastAmount: Cents | null };
 
 /** Returns one statistic for each entry of `ledger`, oldest first. */
 export function calculateMonthStats({ accounts, entries, goals }: Ledger): MonthStat[] {
@@ -38,7 +38,7 @@ export function calculateMonthStats({ accounts, entries, goals }: Ledger): Month
   const cursors = accounts.map((account): AccountCursor => ({
     account,
     sign: isLiability(account.kind) ? -1 : 1,
-    isPriced: hasMarketValue(account.kind),
+    isMarketValued: hasMarketValue(account.kind),
     lastAmount: null,
   }));
   const monthStats: MonthStat[] = [];
@@ -65,7 +65,7 @@ function summarizeBalances({ month, balances }: MonthEntry, cursors: AccountCurs
     isTotalOnly: false,
   };
   for (const cursor of cursors) {
-    const { account, sign, isPriced, lastAmount } = cursor;
+    const { account, sign, isMarketValued, lastAmount } = cursor;
     const balance = balances[account.id];
     const amount = balance?.amount ?? lastAmount;
     if (amount === null || !isAccountActive(account, month)) continue;
@@ -80,7 +80,7 @@ function summarizeBalances({ month, balances }: MonthEntry, cursors: AccountCurs
     const paidIn = balance.paidIn ?? 0;
     if (lastAmount === null) {
       if (account.isPreexisting) summary.openingBalance += sign * amount - paidIn;
-    } else if (isPriced) {
+    } else if (isMarketValued) {
       summary.marketEffect += amount - lastAmount - paidIn;
       if (balance.paidIn === null) summary.emptyPaidInAccountIds.push(account.id);
     }
