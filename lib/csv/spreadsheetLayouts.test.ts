@@ -90,7 +90,7 @@ describe('names', () => {
       'Card limit',
     ],
     ...['Credit score', 'FICO', 'vs last month', 'Monthly +/-', 'Variance', 'Variation', 'Movement'],
-    ...['Progress', 'Cash flow', 'Surplus', 'Bonus', 'Projected', 'Forecast', '12 month average'],
+    ...['Progress', 'Cash flow', 'Surplus', 'Bonus', 'Projected', 'Forecast', '12 month average', 'EUR/USD'],
     ...['Rolling avg', 'Gain since start', 'Years to FI', 'Invested this month', 'Einkommen', 'Gehalt'],
     ...['Net position', 'Net value', 'Overall'],
   ])('starts %s deselected', (name) => {

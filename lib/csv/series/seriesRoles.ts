@@ -1,4 +1,5 @@
 import { toLabel } from '@/lib/csv/rows/labels';
+import { isCurrencyLabel } from '@/lib/format/currencies';
 
 import type { Series, SeriesRole } from './series';
 
@@ -38,11 +39,17 @@ const ROLE_LABELS: [SeriesRole, RegExp][] = [
 ];
 
 export function findRoleByName(name: string): SeriesRole {
-  if (PLUS_MINUS.test(name)) return 'metric';
+  if (PLUS_MINUS.test(name) || isCurrencyPair(name)) return 'metric';
   const label = toLabel(name);
   // A name without letters or digits, such as an emoji, has an empty label but is not a missing header.
   if (label === '' && /[^-+/±∆$\s]/.test(name)) return 'account';
   return ROLE_LABELS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'account';
+}
+
+/** Returns true for the header of an exchange rate, such as `EUR/USD`. */
+function isCurrencyPair(name: string): boolean {
+  const parts = name.split('/').map((part) => part.trim());
+  return parts.length === 2 && parts.every(isCurrencyLabel);
 }
 
 /** Returns the series that holds the file's own net worth. An earlier `Total` may only close a section. */
