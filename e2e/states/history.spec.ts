@@ -1,5 +1,4 @@
 import { createSparseLedger } from '@/dev/ledgers/createSparseLedger';
-import { toLocalMonth } from '@/lib/domain/month';
 
 import { defineState } from '../support/defineState';
 import { dragFirstRow } from '../support/dragFirstRow';
@@ -10,7 +9,7 @@ for (const scenario of ['demo', 'empty', 'collecting', 'total', 'negative', 'ext
   defineState(`history-${scenario}`, `/history?scenario=${scenario}`);
 }
 
-defineState('history-sparse', '/history', undefined, createSparseLedger(toLocalMonth(new Date())));
+defineState('history-sparse', '/history', undefined, createSparseLedger('2027-01'));
 
 const DEMO_URL = '/history?scenario=demo';
 

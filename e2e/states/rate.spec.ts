@@ -1,5 +1,4 @@
 import { createSparseLedger } from '@/dev/ledgers/createSparseLedger';
-import { toLocalMonth } from '@/lib/domain/month';
 
 import { defineState } from '../support/defineState';
 import { pressButtons } from '../support/userActions';
@@ -12,7 +11,7 @@ for (const scenario of ['demo', 'empty', 'collecting', 'total', 'negative', 'ext
   defineState(`rate-${scenario}`, `/rate?scenario=${scenario}`);
 }
 
-defineState('rate-sparse', '/rate', undefined, createSparseLedger(toLocalMonth(new Date())));
+defineState('rate-sparse', '/rate', undefined, createSparseLedger('2027-01'));
 
 for (const scenario of ['demo', 'extreme']) {
   defineState(`rate-all-months-${scenario}`, `/rate?scenario=${scenario}`, async (page) => {

@@ -1,3 +1,4 @@
+import { randomInt, randomLcg } from 'd3-random';
 import { TextInput } from 'react-native';
 
 import { createFakeBiometrics } from '@/dev/fakes/createFakeBiometrics';
@@ -25,13 +26,15 @@ function FakeDatePicker({ onChange }: DatePickerProps) {
 export function createTestAdapters() {
   const clock = { now: new Date(2027, 0, 8, 10), getNow: () => clock.now };
   const device = { region: REGIONS.us, getRegion: () => device.region, getAppVersion: () => '1.0.0' };
+  // Seeded, so that a recovery code is the same in every run.
+  const drawByte = randomInt.source(randomLcg(1))(256);
   return {
     storage: createMemoryStore(),
     secureStore: createMemoryStore(),
     biometrics: createFakeBiometrics(),
     notifications: createFakeNotifications(),
     files: createFakeFiles(),
-    crypto: { ...testCrypto },
+    crypto: { ...testCrypto, getRandomBytes: async (length) => Uint8Array.from({ length }, drawByte) },
     datePicker: { presentation: 'dialog', Picker: FakeDatePicker },
     screenCapture: createFakeScreenCapture(),
     screenReader: { announceText: jest.fn(), focusElement: jest.fn() },
