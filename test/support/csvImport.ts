@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createLedger } from '@/dev/ledgers/createLedger';
 import { createImportPlan } from '@/lib/csv/merge/createImportPlan';
 import { createImportPreview } from '@/lib/csv/merge/createImportPreview';
 import { parseBalanceCsv } from '@/lib/csv/parseBalanceCsv';
@@ -53,3 +54,14 @@ export function listSavings(ledger) {
     .slice(1)
     .map(({ adjustedSaving }) => adjustedSaving);
 }
+
+/** The ledger after onboarding with a single total. */
+export const NEW_LEDGER = createLedger({}, { accounts: { total: {} } });
+export const ACCOUNT_LINES = [
+  'Month,Cash,Loan',
+  '2026-01,1500,-500',
+  '2026-02,1700,-400',
+  '2026-03,1900,-300',
+];
+
+export const listNames = (ledger) => ledger.accounts.map(({ name }) => name);

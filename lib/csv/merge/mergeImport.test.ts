@@ -2,17 +2,15 @@ import { range } from 'd3-array';
 
 import { createLedger } from '@/dev/ledgers/createLedger';
 import {
+  ACCOUNT_LINES,
   createLines,
   importLines,
+  listNames,
   listNetWorths,
   listSavings,
+  NEW_LEDGER,
   previewImport,
 } from '@/test/support/csvImport';
-
-const NEW_LEDGER = createLedger({}, { accounts: { total: {} } });
-const ACCOUNT_LINES = ['Month,Cash,Loan', '2026-01,1500,-500', '2026-02,1700,-400', '2026-03,1900,-300'];
-
-const listNames = (ledger) => ledger.accounts.map(({ name }) => name);
 
 describe('accounts', () => {
   test('decides the sign of each debt separately', () => {

@@ -1,16 +1,14 @@
 import { createLedger } from '@/dev/ledgers/createLedger';
 import {
+  ACCOUNT_LINES,
   createLines,
   importLines,
+  listNames,
   listNetWorths,
   listSavings,
+  NEW_LEDGER,
   previewImport,
 } from '@/test/support/csvImport';
-
-const NEW_LEDGER = createLedger({}, { accounts: { total: {} } });
-const ACCOUNT_LINES = ['Month,Cash,Loan', '2026-01,1500,-500', '2026-02,1700,-400', '2026-03,1900,-300'];
-
-const listNames = (ledger) => ledger.accounts.map(({ name }) => name);
 
 describe('a total and accounts', () => {
   const LATER_TOTAL = createLedger({ '2026-04': { total: 1900_00 } });
